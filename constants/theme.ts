@@ -103,6 +103,6 @@ export function buildColors(colorScheme: ColorScheme, accentColor: string): Colo
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const RADII = { badge: 7, control: 12, button: 14, panel: 18, card: 28, sheet: 32 } as const;
 export const SCREEN_MARGIN = SPACING.lg;
-export const MAX_CONTENT_WIDTH = 600;
+export const MAX_CONTENT_WIDTH = 480;
 export const MIN_TOUCH_SIZE = 44;
 export const ANIMATION_DURATION_MS = 200;

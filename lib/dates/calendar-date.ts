@@ -14,6 +14,7 @@ export interface DateRange {
 
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2199;
+export const ALL_DATES: DateRange = { from: `${MIN_YEAR}-01-01`, to: `${MAX_YEAR}-12-31` };
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const SHORTEST_MONTH_DAY_COUNT = 28;

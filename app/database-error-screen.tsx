@@ -1,0 +1,3 @@
+export function DatabaseErrorScreen(): null {
+  return null;
+}

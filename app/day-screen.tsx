@@ -1,0 +1,107 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DaySummaryCard } from '@/components/entries/day-summary-card';
+import { FIXED_SCROLL_POSITION, LIST_BOTTOM_PADDING } from '@/components/entries/entry-list';
+import { SwipeableEntryRow } from '@/components/entries/swipeable-entry-row';
+import { Button } from '@/components/ui/button';
+import { EmptyState, QueryErrorState } from '@/components/ui/empty-state';
+import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useQuery, type QueryLoader } from '@/hooks/use-query';
+import { useToday } from '@/hooks/use-runtime';
+import { getYearOf } from '@/lib/dates/calendar-date';
+import { ENTRY_STATUSES, type Entry, type EntryStatus } from '@/lib/entries/entry';
+import { loadDayView, type DayView } from '@/lib/store/day-view';
+
+import type { StackScreenProps } from './routes';
+
+/** A status stands for the heading of its section. */
+type ListItem = Entry | EntryStatus;
+
+function buildListItems(entries: readonly Entry[]): ListItem[] {
+  return ENTRY_STATUSES.flatMap((status) => {
+    const sectionEntries = entries.filter((entry) => entry.status === status);
+    return sectionEntries.length > 0 ? [status, ...sectionEntries] : [];
+  });
+}
+
+export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): ReactElement {
+  const { date } = route.params;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const loadView = useCallback<QueryLoader<DayView>>(
+    (sql) => loadDayView(sql, date, today),
+    [date, today],
+  );
+  const { data: view, hasError, retry } = useQuery(loadView);
+  const addEntry = (): void => navigation.navigate('EntryForm', { dueDate: date });
+
+  function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
+    if (typeof item !== 'string') {
+      return <SwipeableEntryRow entry={item} />;
+    }
+    return (
+      <View style={styles.section}>
+        <SectionHeader title={t(`entries.day.section.${item}`)} />
+      </View>
+    );
+  }
+
+  return (
+    <Screen>
+      <Header
+        title={formatter.formatDateTitle(
+          date,
+          getYearOf(date) === getYearOf(today) ? 'weekdayMonthDay' : 'monthDayYear',
+        )}
+        onBack={navigation.goBack}
+      >
+        <IconButton icon="add" label={t('entries.add')} onPress={addEntry} />
+      </Header>
+      {hasError && <QueryErrorState onRetry={retry} />}
+      {!hasError && view && (
+        <FlashList
+          data={buildListItems(view.entries)}
+          renderItem={renderItem}
+          keyExtractor={(item) => (typeof item === 'string' ? item : `${item.status}-${item.id}`)}
+          getItemType={(item) => (typeof item === 'string' ? 'heading' : item.status)}
+          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            view.entries.length > 0 ? <DaySummaryCard date={date} totals={view.totals} /> : null
+          }
+          ListEmptyComponent={
+            <View style={styles.empty}>
+              <EmptyState
+                icon="sunny-outline"
+                title={t('entries.day.empty')}
+                message={t('entries.day.emptyHint')}
+              >
+                <Button
+                  label={t('entries.day.addFirst')}
+                  variant="tinted"
+                  isCompact
+                  onPress={addEntry}
+                />
+              </EmptyState>
+            </View>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: LIST_BOTTOM_PADDING },
+  section: { paddingHorizontal: SCREEN_MARGIN },
+  empty: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 3 * SPACING.xxl },
+});

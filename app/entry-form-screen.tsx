@@ -1,0 +1,3 @@
+export function EntryFormScreen(): null {
+  return null;
+}

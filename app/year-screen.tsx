@@ -1,0 +1,3 @@
+export function YearScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackupReminderLink(_: { backupOutdatedAt: string | null }): null {
+  return null;
+}

@@ -1,0 +1,78 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADII } from '@/constants/theme';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useToday } from '@/hooks/use-runtime';
+import { useTheme } from '@/hooks/use-theme';
+import {
+  getDayMarker,
+  getOpenNetCents,
+  hasOpenEntries,
+  type DaySummary,
+} from '@/lib/forecast/day-summary';
+
+import { DayNumber } from './day-number';
+import { MarkerDots } from './marker-dots';
+import type { GridCellProps } from './month-grid';
+
+function listCountLabels(summary: DaySummary, t: TFunction): string[] {
+  return (['openPayableCount', 'openReceivableCount', 'settledCount'] as const)
+    .filter((field) => summary[field] > 0)
+    .map((field) => t(`calendar.day.${field}`, { count: summary[field] }));
+}
+
+export function DayCell({ date, summary, isOutsideMonth, onPress }: GridCellProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const today = useToday();
+  const marker = summary && getDayMarker(summary, today);
+  const showsOpenNet = summary !== undefined && hasOpenEntries(summary) && !isOutsideMonth;
+
+  const details = [
+    ...(date === today ? [t('calendar.day.today')] : []),
+    ...(summary ? listCountLabels(summary, t) : []),
+    ...(marker?.isOverdue ? [t('calendar.day.overdue')] : []),
+  ];
+  const dateLabel = formatter.formatDateTitle(date, 'weekdayMonthDay');
+
+  return (
+    <Touchable
+      testID={`day-cell-${date}`}
+      aria-label={details.length > 0 ? `${dateLabel}: ${details.join(', ')}` : dateLabel}
+      onPress={() => onPress(date)}
+      style={[styles.cell, showsOpenNet && { backgroundColor: colors.surface }]}
+    >
+      <DayNumber
+        date={date}
+        size={27}
+        isOutsideMonth={isOutsideMonth}
+        isFilled={date === today}
+        ringColor={marker?.isOverdue ? 'payable' : undefined}
+      />
+      {marker && <MarkerDots dots={marker.dots} isDimmed={isOutsideMonth} />}
+      {showsOpenNet && (
+        <AppText variant="micro" color="textSecondary" maxScale={1}>
+          {formatter.abbreviateSignedAmount(getOpenNetCents(summary))}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    alignSelf: 'stretch',
+    height: 53,
+    alignItems: 'center',
+    gap: 1.5,
+    marginHorizontal: 1.5,
+    paddingTop: 2,
+    borderRadius: RADII.control,
+  },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { AppText, estimateTextWidth } from '@/components/ui/app-text';
+import { useContentWidth } from '@/hooks/use-content-width';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTheme } from '@/hooks/use-theme';
+import { getYearOf } from '@/lib/dates/calendar-date';
+import { getFirstDateOf, type CalendarMonth } from '@/lib/dates/calendar-month';
+
+/** The width that Today and the arrows take from the header. */
+const CONTROLS_WIDTH = 170;
+
+/** "January 2027" as the text of `Header`, abbreviated where the name would not fit. */
+export function MonthTitle({ month }: { month: CalendarMonth }): ReactElement {
+  const { fontScale } = useTheme();
+  const formatter = useFormatter();
+  const availableWidth = useContentWidth() - CONTROLS_WIDTH;
+  const date = getFirstDateOf(month);
+  const fullName = formatter.formatDateTitle(date, 'month');
+  const isFullNameFitting =
+    estimateTextWidth(`${fullName} 0000`, 'title') * fontScale <= availableWidth;
+  return (
+    <>
+      {`${isFullNameFitting ? fullName : formatter.formatDateTitle(date, 'shortMonth')} `}
+      <AppText variant="title" weight="regular" color="textSecondary" maxScale={1.2}>
+        {getYearOf(date)}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { RADII, SPACING } from '@/constants/theme';
+import { useContentWidth } from '@/hooks/use-content-width';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTheme } from '@/hooks/use-theme';
+import type { PeriodTotals } from '@/lib/forecast/period-totals';
+
+import { MarkerDots } from './marker-dots';
+
+const BREAKDOWN = [
+  { field: 'openPayableCents', dot: 'payable', testID: 'total-open-payable' },
+  { field: 'openReceivableCents', dot: 'receivable', testID: 'total-open-receivable' },
+  { field: 'paidCents', dot: 'paid', testID: 'total-paid' },
+  { field: 'receivedCents', dot: 'paid', testID: 'total-received' },
+] as const;
+
+interface TotalsCardProps {
+  totals: PeriodTotals;
+  /** Month says "To pay"; a searched period says "Open payable". */
+  labelSet: 'month' | 'period';
+  /** Drawn between the forecast net and its breakdown. */
+  children?: ReactNode;
+}
+
+export function TotalsCard({ totals, labelSet, children }: TotalsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const figureWidth = useContentWidth() - 4 * SPACING.md;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.headline}>
+        <View accessible>
+          <AppText variant="overline" color="textSecondary">
+            {t('calendar.totals.forecastNet')}
+          </AppText>
+          <AppText testID="total-forecast-net" variant="figure" fitWidth={figureWidth}>
+            {formatter.formatSignedMoney(totals.forecastNetCents)}
+          </AppText>
+        </View>
+        <View accessible style={styles.openNet}>
+          <AppText variant="caption" color="textSecondary">
+            {t('calendar.totals.openNet')}
+          </AppText>
+          <AppText testID="total-open-net" weight="bold" fitWidth={figureWidth}>
+            {formatter.formatSignedMoney(totals.openNetCents)}
+          </AppText>
+        </View>
+      </View>
+      {children}
+      <View style={[styles.breakdown, { backgroundColor: colors.inset }]}>
+        {BREAKDOWN.map(({ field, dot, testID }) => (
+          <View key={field} accessible style={styles.total}>
+            <View style={styles.totalLabel}>
+              <MarkerDots dots={[dot]} />
+              <AppText variant="overline" color="textSecondary" maxScale={1.15}>
+                {t(`calendar.totals.${labelSet}.${field}`)}
+              </AppText>
+            </View>
+            <AppText testID={testID} weight="bold" fitWidth={figureWidth}>
+              {formatter.formatMoney(totals[field])}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.lg },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+  },
+  openNet: { flexGrow: 1, alignItems: 'flex-end', paddingBottom: SPACING.xs },
+  breakdown: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.sm + 2,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.md,
+    borderRadius: RADII.panel,
+  },
+  total: { minWidth: '50%', gap: 1, paddingRight: SPACING.sm },
+  totalLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

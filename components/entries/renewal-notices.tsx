@@ -1,0 +1,3 @@
+export function RenewalNotices(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RemindersOffBanner(): null {
+  return null;
+}

@@ -1,0 +1,39 @@
+import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { formatDate, formatDateTitle, type DateStyle } from '@/lib/dates/date-format';
+import { getGroupSeparator, type Cents, type MoneyFormat } from '@/lib/money/cents';
+import { abbreviateSignedAmount, formatMoney, formatSignedMoney } from '@/lib/money/format-money';
+
+import type { Language } from './locale';
+
+/** The format functions, bound to the user's language and money settings. */
+export interface Formatter {
+  moneyFormat: MoneyFormat;
+  formatMoney(cents: Cents): string;
+  formatSignedMoney(cents: Cents): string;
+  abbreviateSignedAmount(cents: Cents): string;
+  formatCount(count: number): string;
+  formatDate(date: CalendarDate, style: DateStyle): string;
+  formatDateTitle(date: CalendarDate, style: DateStyle): string;
+  /** `Jan 18`, with the year only when it differs from that of `today`. */
+  formatNearDate(date: CalendarDate, today: CalendarDate): string;
+}
+
+export function createFormatter(language: Language, moneyFormat: MoneyFormat): Formatter {
+  const { decimalSeparator } = moneyFormat;
+  return {
+    moneyFormat,
+    formatMoney: (cents) => formatMoney(cents, moneyFormat),
+    formatSignedMoney: (cents) => formatSignedMoney(cents, moneyFormat),
+    abbreviateSignedAmount: (cents) => abbreviateSignedAmount(cents, decimalSeparator),
+    formatCount: (count) =>
+      String(count).replace(/\B(?=(\d{3})+$)/g, getGroupSeparator(decimalSeparator)),
+    formatDate: (date, style) => formatDate(date, style, language),
+    formatDateTitle: (date, style) => formatDateTitle(date, style, language),
+    formatNearDate: (date, today) =>
+      formatDate(
+        date,
+        date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'monthDayYear',
+        language,
+      ),
+  };
+}

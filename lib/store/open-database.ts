@@ -1,0 +1,30 @@
+import { isCorruptionError } from '@/lib/storage/database';
+import { migrateDatabase, NewerSchemaError } from '@/lib/storage/migrate';
+import { findSettings, saveSettings } from '@/lib/storage/settings-repository';
+
+import type { Runtime } from './runtime';
+
+/** Reports its outcome through `databaseStatus`. A file that fails to open is left untouched. */
+export async function openDatabase({ database, store }: Runtime): Promise<void> {
+  try {
+    await database.runExclusive(migrateDatabase);
+    let settings = await database.read(findSettings);
+    if (settings === undefined) {
+      const defaultSettings = store.getState().settings;
+      await database.write((sql) => saveSettings(sql, defaultSettings));
+      settings = defaultSettings;
+    }
+    store.setState({ databaseStatus: 'ready', settings });
+  } catch (error) {
+    store.setState({
+      databaseStatus: error instanceof NewerSchemaError ? 'newer-schema' : 'damaged',
+    });
+  }
+}
+
+/** A damaged page can stay unnoticed until a query reads it. */
+export function detectCorruption({ store }: Runtime, error: unknown): void {
+  if (isCorruptionError(error)) {
+    store.setState({ databaseStatus: 'damaged' });
+  }
+}
