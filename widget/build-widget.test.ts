@@ -130,10 +130,10 @@ test.each([
 });
 
 test.each([
-  [{ width: 280, height: 304 }, 26],
-  [{ width: 400, height: 228 }, 19.5],
-  [{ width: 210, height: 500 }, 19.5],
-  [{ width: 700, height: 700 }, 32.5],
+  [{ width: 280, height: 304 }, 24],
+  [{ width: 400, height: 228 }, 18],
+  [{ width: 210, height: 500 }, 18],
+  [{ width: 700, height: 700 }, 30],
 ])('scales a day number in a widget of %j to %d', (size, expected) => {
   const badge = drawWidget({}, size).light.children[3]?.children[0]?.children[0];
 

@@ -13,7 +13,7 @@ export interface WidgetSize {
   height: number;
 }
 
-/** The smallest size that fits six weeks at scale 1. */
+/** The size at which the scale is 1. It fits a month of six weeks. */
 const BASE_SIZE: WidgetSize = { width: 280, height: 304 };
 const MAX_SCALE = 1.25;
 

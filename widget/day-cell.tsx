@@ -11,9 +11,9 @@ import { buildDayLink } from '@/lib/links/day-link';
 
 import type { WidgetContext } from './widget-context';
 
-const BADGE_SIZE = 26;
+const BADGE_SIZE = 24;
 const DOT_SIZE = 6;
-const DOT_MARGIN = 2;
+const DOT_MARGIN = 1;
 
 /** A zero width makes Android divide a row by weight alone, whatever each column contains. */
 export const COLUMN_STYLE = { flex: 1, width: 0 } as const;
