@@ -1,0 +1,7 @@
+import { useFormatter } from './use-formatter';
+
+/** Returns a builder of i18next options: `count` selects the plural and `formattedCount` is shown. */
+export function useCountOptions(): (count: number) => { count: number; formattedCount: string } {
+  const formatter = useFormatter();
+  return (count) => ({ count, formattedCount: formatter.formatCount(count) });
+}
