@@ -2,12 +2,17 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
+  type NavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
+import { useRuntime } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { followIncomingLinks } from '@/lib/store/incoming-links';
 
 import { BackupScreen } from './backup-screen';
 import { DayScreen } from './day-screen';
@@ -36,7 +41,24 @@ function TabNavigator(): ReactElement {
   );
 }
 
+/** Opens the Day list above the current screen, or Month for a malformed link. */
+function openLinkedDate(
+  navigation: NavigationContainerRef<StackParams>,
+  date: CalendarDate | null,
+): void {
+  if (date !== null) {
+    navigation.navigate('Day', { date });
+    return;
+  }
+  // Returning to Month would close an open form and discard its input.
+  if (!navigation.getRootState().routes.some(({ name }) => name === 'EntryForm')) {
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Month' }));
+  }
+}
+
 export function RootNavigator(): ReactElement {
+  const runtime = useRuntime();
+  const [isReady, setIsReady] = useState(false);
   const { colors, colorScheme } = useTheme();
   const navigationRef = useNavigationContainerRef<StackParams>();
   const navigationTheme = useMemo(
@@ -48,9 +70,18 @@ export function RootNavigator(): ReactElement {
     [colors, colorScheme],
   );
 
+  useEffect(
+    () =>
+      isReady
+        ? followIncomingLinks(runtime, (date) => openLinkedDate(navigationRef, date))
+        : undefined,
+    [runtime, navigationRef, isReady],
+  );
+
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={() => setIsReady(true)}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >

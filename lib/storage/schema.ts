@@ -48,8 +48,16 @@ CREATE TABLE reminder_links (
   lead_days INTEGER NOT NULL CHECK (lead_days IN (-1, 0, 1, 3, 7)),
   notification_id TEXT NOT NULL,
   fire_at TEXT NOT NULL,
+  -- Only the overdue reminder's link is kept after delivery, so that it is not repeated.
+  is_delivered INTEGER NOT NULL DEFAULT 0 CHECK (is_delivered IN (0, lead_days = -1)),
   PRIMARY KEY (entry_id, lead_days)
 ) STRICT, WITHOUT ROWID;
+
+CREATE INDEX pending_reminder_links ON reminder_links (entry_id) WHERE is_delivered = 0;
+
+CREATE TRIGGER reset_reminder_links AFTER UPDATE OF due_date, status ON entries
+WHEN new.due_date != old.due_date OR new.status != old.status
+BEGIN DELETE FROM reminder_links WHERE entry_id = new.id; END;
 
 CREATE TABLE settings (
   id INTEGER PRIMARY KEY CHECK (id = 1),

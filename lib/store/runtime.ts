@@ -11,6 +11,17 @@ import { getDatabase, type Database } from '@/lib/storage/database';
 
 export type DatabaseStatus = 'opening' | 'ready' | 'damaged' | 'newer-schema';
 
+/** `prompt-due` is locked, with a system prompt to show as soon as the app is active. */
+export type LockStatus = 'prompt-due' | 'prompting' | 'refused' | 'unlocked';
+
+/** A URL or a tap on a reminder. */
+export interface IncomingLink {
+  /** The Day list to open. Null for a malformed URL. */
+  date: CalendarDate | null;
+  /** Set by a reminder's "Mark as paid" action. */
+  entryIdToMarkPaid?: string;
+}
+
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -33,6 +44,12 @@ export interface AppState {
   locale: DeviceLocale;
   today: CalendarDate;
   visibleMonth: CalendarMonth;
+  lockStatus: LockStatus;
+  /** Changes in the same update as `lockStatus`, so no frame lies between the two. */
+  isAppActive: boolean;
+  /** Links that wait for the Lock gate and the navigator, oldest first. */
+  pendingLinks: IncomingLink[];
+  areRemindersOff: boolean;
   toast: Toast | null;
   dialog: (DialogContent & { onClose: (isConfirmed: boolean) => void }) | null;
 }
@@ -59,6 +76,10 @@ export function createRuntime(services: Services): Runtime {
       locale,
       today,
       visibleMonth: getMonthOf(today),
+      lockStatus: 'prompt-due',
+      isAppActive: false,
+      pendingLinks: [],
+      areRemindersOff: false,
       toast: null,
       dialog: null,
     })),
