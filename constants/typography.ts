@@ -24,3 +24,6 @@ export const BUNDLED_FAMILIES = {
 
 /** The limit for the app's text scale multiplied by the system's. */
 export const MAX_TOTAL_FONT_SCALE = 1.6;
+
+/** Titles are large already, and share their line with buttons. */
+export const MAX_TITLE_SCALE = 1.1;

@@ -5,9 +5,11 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-
 import { createPreviewServices, readStoredWidgetState } from './preview-services';
 import { WidgetPreview } from './widget-preview';
+
+// Phones draw no outline around a focused text field.
+document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
 
 const parameters = new URLSearchParams(window.location.search);
 

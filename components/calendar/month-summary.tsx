@@ -84,7 +84,7 @@ export function MonthSummary({ view }: { view: MonthView }): ReactElement {
         </Card>
       )}
       {view.requiredBalance && <RequiredBalanceBanner {...view.requiredBalance} />}
-      {view.isCurrentMonth && <RenewalNotices />}
+      <RenewalNotices />
       {view.entries.length > 0 &&
         (view.isCurrentMonth ? (
           <UpcomingHeader view={view} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText, estimateTextWidth } from '@/components/ui/app-text';
+import { MAX_TITLE_SCALE } from '@/constants/typography';
 import { useContentWidth } from '@/hooks/use-content-width';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
@@ -18,11 +19,12 @@ export function MonthTitle({ month }: { month: CalendarMonth }): ReactElement {
   const date = getFirstDateOf(month);
   const fullName = formatter.formatDateTitle(date, 'month');
   const isFullNameFitting =
-    estimateTextWidth(`${fullName} 0000`, 'title') * fontScale <= availableWidth;
+    estimateTextWidth(`${fullName} 0000`, 'title') * Math.min(fontScale, MAX_TITLE_SCALE) <=
+    availableWidth;
   return (
     <>
       {`${isFullNameFitting ? fullName : formatter.formatDateTitle(date, 'shortMonth')} `}
-      <AppText variant="title" weight="regular" color="textSecondary" maxScale={1.2}>
+      <AppText variant="title" weight="regular" color="textSecondary" maxScale={MAX_TITLE_SCALE}>
         {getYearOf(date)}
       </AppText>
     </>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
 import {
@@ -39,7 +39,9 @@ export function buildTextStyle(
     color: theme.colors[color],
     fontSize: metrics.fontSize * scale,
     letterSpacing: metrics.letterSpacing * scale,
-    fontVariant: ['tabular-nums'],
+    // In Lora the tabular feature also widens spaces, which would spoil running text.
+    // `AppText` applies it to figures alone there.
+    ...(theme.fontFamily !== 'serif' && { fontVariant: ['tabular-nums'] }),
     ...(variant === 'overline' && { textTransform: 'uppercase' }),
     ...(theme.fontFamily === 'system'
       ? { fontWeight: FONT_WEIGHTS[weight] }
@@ -78,8 +80,13 @@ export function AppText({
       style={[
         buildTextStyle(theme, { variant, weight, color }, scale),
         { lineHeight: TEXT_VARIANTS[variant].lineHeight * scale },
+        fitWidth !== undefined && styles.figure,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { fontVariant: ['tabular-nums'] },
+});

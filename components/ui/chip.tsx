@@ -12,16 +12,27 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  /** Decides how many chips share a line. The default allows four. */
+  minWidth?: `${number}%`;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  minWidth = '22%',
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.surface }]}
+      style={[
+        styles.chip,
+        { minWidth, backgroundColor: isSelected ? colors.accent : colors.surface },
+      ]}
     >
       <AppText variant="label" color={isSelected ? 'onAccent' : 'text'}>
         {label}
@@ -49,7 +60,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
     flexGrow: 1,
-    minWidth: '22%',
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
@@ -28,15 +28,20 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
 
 export function Field({ label, error, children, style }: FieldProps): ReactElement {
   const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.accent : colors.surface;
   return (
     <View style={[styles.field, style]}>
       {label !== undefined && <AppText variant="label">{label}</AppText>}
       <View
+        // The focus events of the input bubble to this view.
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[
           styles.box,
           {
             backgroundColor: colors.surface,
-            borderColor: error === undefined ? colors.surface : colors.payable,
+            borderColor: error === undefined ? validBorderColor : colors.payable,
           },
         ]}
       >

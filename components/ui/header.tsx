@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { MAX_TITLE_SCALE } from '@/constants/typography';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -30,7 +31,7 @@ export function Header({ title, onBack, backKind = 'back', children }: HeaderPro
       <AppText
         variant={onBack ? 'heading' : 'title'}
         role="heading"
-        maxScale={1.2}
+        maxScale={MAX_TITLE_SCALE}
         style={[styles.title, onBack && styles.indented]}
       >
         {title}

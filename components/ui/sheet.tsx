@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
+import { MAX_TITLE_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -69,7 +70,12 @@ function SheetPanel({ title, subtitle, onClose, children, footer }: SheetProps):
             <View style={styles.header} collapsable={false}>
               <View style={[styles.handle, { backgroundColor: colors.border }]} />
               <View style={styles.titleRow}>
-                <AppText variant="title" role="heading" maxScale={1.2} style={styles.title}>
+                <AppText
+                  variant="title"
+                  role="heading"
+                  maxScale={MAX_TITLE_SCALE}
+                  style={styles.title}
+                >
                   {title}
                 </AppText>
                 {footer === undefined && (

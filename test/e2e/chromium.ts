@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium on `PATH`. */
 export function findChromiumPath(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const chromiumPath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap((name) =>

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+
+interface FormLayoutProps {
+  title: string;
+  headerButton?: ReactNode;
+  saveLabel: string;
+  isSaving: boolean;
+  saveError: string | undefined;
+  onSave: () => void;
+  children: ReactNode;
+}
+
+export function FormLayout({
+  title,
+  headerButton,
+  saveLabel,
+  isSaving,
+  saveError,
+  onSave,
+  children,
+}: FormLayoutProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen
+      footer={
+        <>
+          <FieldError message={saveError} />
+          <Button testID="save-entry" label={saveLabel} isBusy={isSaving} onPress={onSave} />
+        </>
+      }
+    >
+      <Header title={title} backKind="close" onBack={navigation.goBack}>
+        {headerButton}
+      </Header>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md + 2, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { SwitchRow } from '@/components/ui/switch-row';
+import type { EntryFormControl } from '@/hooks/use-entry-form';
+import { DEFAULT_REPEAT_COUNTS } from '@/lib/entries/entry-form';
+import { MIN_SERIES_COUNT, SERIES_INTERVALS } from '@/lib/entries/series';
+
+import { CountField } from './count-field';
+
+export function RepeatFields({ control }: { control: EntryFormControl }): ReactElement {
+  const { t } = useTranslation();
+  const { value: isRepeating, onChange: setIsRepeating } = useController({
+    control,
+    name: 'isRepeating',
+  }).field;
+  const { value: interval, onChange: selectInterval } = useController({
+    control,
+    name: 'interval',
+  }).field;
+  return (
+    <>
+      <SwitchRow
+        icon="repeat"
+        label={t(`form.repeat.${interval}`)}
+        isOn={isRepeating}
+        onChange={setIsRepeating}
+      />
+      {isRepeating && (
+        <>
+          <ChipGroup label={t('form.intervalGroup')}>
+            {SERIES_INTERVALS.map((option) => (
+              <Chip
+                key={option}
+                label={t(`form.interval.${option}`)}
+                isSelected={option === interval}
+                onPress={() => selectInterval(option)}
+                minWidth="30%"
+              />
+            ))}
+          </ChipGroup>
+          <CountField
+            control={control}
+            name="repeatCount"
+            minimum={MIN_SERIES_COUNT}
+            defaultCount={DEFAULT_REPEAT_COUNTS[interval]}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { saveDismissedRenewal } from '@/lib/storage/renewal-repository';
+
+import { showToast } from './feedback';
+import { incrementRevision, type Runtime } from './runtime';
+
+/** Never rejects: a failure is shown to the user. */
+export async function dismissRenewal(runtime: Runtime, seriesId: string): Promise<void> {
+  try {
+    await runtime.database.write((sql) => saveDismissedRenewal(sql, seriesId));
+    incrementRevision(runtime);
+  } catch {
+    showToast(runtime, { message: runtime.i18n.t('common.saveFailed') });
+  }
+}
