@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { FieldError } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { RADII, SPACING } from '@/constants/theme';
+import { useContentWidth } from '@/hooks/use-content-width';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSettingsSave } from '@/hooks/use-settings-save';
 import { useTheme } from '@/hooks/use-theme';
@@ -26,6 +27,7 @@ export function TextSizeSheet({ onClose }: SettingsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors, fontScale } = useTheme();
   const formatter = useFormatter();
+  const sampleWidth = useContentWidth() - 2 * SPACING.md;
   const { saveError, saveChanges } = useSettingsSave();
   return (
     <Sheet title={t('settings.textSize.label')} onClose={onClose}>
@@ -34,7 +36,7 @@ export function TextSizeSheet({ onClose }: SettingsSheetProps): ReactElement {
         <AppText variant="overline" color="accent">
           {t('settings.textSize.sampleTitle', { percentage: formatFontScale(fontScale) })}
         </AppText>
-        <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="figure" fitWidth={sampleWidth}>
           {formatter.formatMoney(SAMPLE_AMOUNT_CENTS)}
         </AppText>
         <AppText color="textSecondary">{t('settings.textSize.sampleText')}</AppText>

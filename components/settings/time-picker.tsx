@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useContentWidth } from '@/hooks/use-content-width';
 import { useTimeFormat } from '@/hooks/use-time-format';
 import {
   DAY_PERIODS,
@@ -34,6 +35,7 @@ interface TimePickerProps {
 export function TimePicker({ time, onChange }: TimePickerProps): ReactElement {
   const { t } = useTranslation();
   const { uses24HourClock, formatTime } = useTimeFormat();
+  const readoutWidth = useContentWidth() - 2 * (MIN_TOUCH_SIZE + SPACING.xs);
   return (
     <>
       <View style={styles.readout}>
@@ -42,7 +44,13 @@ export function TimePicker({ time, onChange }: TimePickerProps): ReactElement {
           label={t('settings.time.earlier')}
           onPress={() => onChange(shiftTimeOfDay(time, -1))}
         />
-        <AppText variant="figure" maxScale={1.1} aria-live="polite" style={styles.time}>
+        <AppText
+          variant="figure"
+          maxScale={1.1}
+          fitWidth={readoutWidth}
+          aria-live="polite"
+          style={styles.time}
+        >
           {formatTime(time)}
         </AppText>
         <IconButton
