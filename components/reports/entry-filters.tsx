@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import type { SearchForm } from '@/hooks/use-search-form';
+import { ENTRY_STATUSES, ENTRY_TYPES } from '@/lib/entries/entry';
+import { describeStatusFilter, describeTypeFilter } from '@/lib/reports/filter-labels';
+
+const TYPE_FILTERS = ['all', ...ENTRY_TYPES] as const;
+const STATUS_FILTERS = ['all', ...ENTRY_STATUSES, 'overdue'] as const;
+
+function EntryFiltersContent({ control }: Pick<SearchForm, 'control'>): ReactElement {
+  const { t } = useTranslation();
+  const { field: typeField } = useController({ control, name: 'type' });
+  const { field: statusField } = useController({ control, name: 'status' });
+  return (
+    <>
+      <SegmentedControl
+        label={t('search.type')}
+        options={TYPE_FILTERS}
+        value={typeField.value}
+        getOptionLabel={(type) => describeTypeFilter(type, t)}
+        onChange={typeField.onChange}
+      />
+      <ChipGroup label={t('search.status')}>
+        {STATUS_FILTERS.map((status) => (
+          <Chip
+            key={status}
+            label={describeStatusFilter(status, t)}
+            isSelected={status === statusField.value}
+            onPress={() => statusField.onChange(status)}
+          />
+        ))}
+      </ChipGroup>
+    </>
+  );
+}
+
+/** The type and status filters. */
+export const EntryFilters = memo(EntryFiltersContent);
