@@ -28,5 +28,7 @@ export async function swipeHorizontally(page: Page, locator: Locator, distance: 
     const touchPoints = [{ ...start, x: start.x + (distance * step) / 10 }];
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
+  // Without a rest the finger starts a fling, and Chromium uses the next tap to stop it.
+  await page.waitForTimeout(150);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
