@@ -15,7 +15,10 @@ import { paginateEntries } from './pdf-layout';
 import { buildPdfStyles } from './pdf-styles';
 import type { Report } from './report';
 
-export interface PdfOptions {
+/** A longer total is set in a smaller font, so that it stays on one line. */
+const MAX_FULL_SIZE_TOTAL_LENGTH = '999,999,999.99'.length;
+
+interface PdfOptions {
   t: TFunction;
   formatter: Formatter;
   language: Language;
@@ -110,17 +113,18 @@ function renderRow(entry: Entry, today: CalendarDate, options: PdfOptions): Mark
   </tr>`;
 }
 
+function renderTotalCell(cents: Cents, options: PdfOptions): Markup {
+  const text = formatColumnAmount(cents, options);
+  const className = text.length > MAX_FULL_SIZE_TOTAL_LENGTH ? 'amount long' : 'amount';
+  return html`<th class="${className}">${text}</th>`;
+}
+
 function renderTotalRow(totals: PeriodTotals, options: PdfOptions): Markup {
-  const payableText = formatColumnAmount(totals.openPayableCents + totals.paidCents, options);
-  const receivableText = formatColumnAmount(
-    totals.openReceivableCents + totals.receivedCents,
-    options,
-  );
   return html`<tfoot>
     <tr>
       <th colspan="4">${options.t('report.total')}</th>
-      <th class="amount">${payableText}</th>
-      <th class="amount">${receivableText}</th>
+      ${renderTotalCell(totals.openPayableCents + totals.paidCents, options)}
+      ${renderTotalCell(totals.openReceivableCents + totals.receivedCents, options)}
     </tr>
   </tfoot>`;
 }

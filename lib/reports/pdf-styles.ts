@@ -42,7 +42,7 @@ tfoot th { border-top: 0.75pt solid ${colors.text}; }
 .date { width: ${COLUMN_PERCENTS.date}%; white-space: nowrap; }
 .status { width: ${COLUMN_PERCENTS.status}%; white-space: nowrap; }
 .amount { width: ${COLUMN_PERCENTS.amount}%; text-align: right; }
-tfoot .amount { padding-left: 0; }
+.long { padding-left: 0; font-size: 6.5pt; white-space: nowrap; }
 .series { color: ${colors.textSecondary}; white-space: nowrap; }
 .overdue { color: ${colors.payable}; font-weight: 700; }
 </style>`;

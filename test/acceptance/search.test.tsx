@@ -1,0 +1,249 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildEntry } from '@/test/support/builders';
+import {
+  fillField,
+  pressButton,
+  pressByRole,
+  pressByTestId,
+  renderApp,
+  waitForIdle,
+} from '@/test/support/render-app';
+import {
+  fillPeriod,
+  getFilterOption,
+  getPeriodTexts,
+  listResultDescriptions,
+  openSearch,
+  SEARCH_TEXT_LABEL,
+  selectFilter,
+} from '@/test/support/search';
+
+const ENTRIES = [
+  buildEntry({ description: 'Água', amountCents: 4620, dueDate: '2027-01-10' }),
+  buildEntry({
+    description: 'Gym',
+    amountCents: 3900,
+    dueDate: '2027-01-04',
+    paidDate: '2027-01-04',
+  }),
+  buildEntry({ description: 'Rent', dueDate: '2027-01-11', note: `Tom's 5% "late" fee_rule` }),
+  buildEntry({
+    description: 'Salary',
+    type: 'receivable',
+    amountCents: 245000,
+    dueDate: '2027-01-12',
+    paidDate: '2027-01-05',
+  }),
+  buildEntry({
+    description: 'Tutoring',
+    type: 'receivable',
+    amountCents: 18000,
+    dueDate: '2027-01-31',
+  }),
+  buildEntry({ description: 'Insurance', dueDate: '2027-02-01' }),
+];
+
+describe('results', () => {
+  test('the current month is listed with its totals', async () => {
+    await openSearch({ entries: ENTRIES });
+
+    expect(screen.getByRole('heading', { name: '5 entries' })).toBeOnTheScreen();
+    expect(screen.getByTestId('total-open-payable')).toHaveTextContent('$1,246.20');
+    expect(screen.getByTestId('total-open-receivable')).toHaveTextContent('$180.00');
+    expect(screen.getByTestId('total-paid')).toHaveTextContent('$39.00');
+    expect(screen.getByTestId('total-received')).toHaveTextContent('$2,450.00');
+    expect(screen.getByTestId('total-open-net')).toHaveTextContent('−$1,066.20');
+    expect(screen.getByTestId('total-forecast-net')).toHaveTextContent('+$1,344.80');
+  });
+
+  test('the chart has a label with its lowest point and final net', async () => {
+    await openSearch({ entries: ENTRIES });
+
+    expect(
+      screen.getByRole('img', {
+        name: 'Running net chart. Lowest −$1,285.20 on Jan 11, ends at +$1,344.80',
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test('one match is counted as "1 entry"', async () => {
+    await openSearch({ entries: [buildEntry()] });
+
+    expect(screen.getByRole('heading', { name: '1 entry' })).toBeOnTheScreen();
+  });
+
+  test('a net of zero has no sign', async () => {
+    await openSearch({ entries: [buildEntry(), buildEntry({ type: 'receivable' })] });
+
+    expect(screen.getByText('Lowest $0.00 · Jan 20')).toBeOnTheScreen();
+    expect(screen.getByTestId('total-forecast-net')).toHaveTextContent('$0.00');
+  });
+
+  test('marking a row paid updates the totals', async () => {
+    await openSearch({ entries: ENTRIES });
+
+    await pressByRole('checkbox', 'Mark Rent as paid');
+
+    expect(screen.getByTestId('total-paid')).toHaveTextContent('$1,239.00');
+  });
+
+  test('tapping a row opens it in the Entry form', async () => {
+    await openSearch({ entries: ENTRIES });
+
+    await pressButton(/^Tutoring/);
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Tutoring');
+  });
+
+  test('a period without entries says so', async () => {
+    await openSearch();
+
+    expect(screen.getByText('Nothing is due in this period')).toBeOnTheScreen();
+  });
+
+  test('a failed query can be retried', async () => {
+    const { services } = await renderApp({ entries: [buildEntry()] });
+    services.sqlite.beforeStatement = () => {
+      throw new Error('disk I/O error');
+    };
+    await pressByTestId('tab-search');
+    services.sqlite.beforeStatement = undefined;
+
+    await pressButton('Try again');
+
+    expect(listResultDescriptions()).toEqual(['Rent']);
+  });
+
+  test('rows are read in pages as the end of the list is reached', async () => {
+    const { services } = await renderApp({
+      entries: Array.from({ length: 120 }, () => buildEntry()),
+    });
+    const rowCounts: number[] = [];
+    services.sqlite.afterStatement = ({ statement, rowCount }) => {
+      if (statement.includes('LIMIT')) {
+        rowCounts.push(rowCount);
+      }
+    };
+    await pressByTestId('tab-search');
+
+    for (let scrollCount = 0; scrollCount < 3; scrollCount++) {
+      fireEvent(screen.getByTestId('search-results'), 'endReached');
+      await waitForIdle();
+    }
+
+    expect(rowCounts).toEqual([50, 100, 120]);
+  });
+});
+
+describe('filters', () => {
+  test.each([
+    ['Type', 'Payable', ['Gym', 'Rent', 'Água']],
+    ['Type', 'Receivable', ['Salary', 'Tutoring']],
+    ['Status', 'Open', ['Rent', 'Tutoring', 'Água']],
+    ['Status', 'Paid', ['Gym', 'Salary']],
+    ['Status', 'Overdue', ['Água']],
+  ] as const)('%s %s lists %j', async (group, option, expectedDescriptions) => {
+    await openSearch({ entries: ENTRIES });
+
+    await selectFilter(group, option);
+
+    expect(listResultDescriptions()).toEqual(expectedDescriptions);
+  });
+
+  test.each([
+    ['agua', 'Água'],
+    [' GÝM ', 'Gym'],
+    ['%', 'Rent'],
+    ['_', 'Rent'],
+    [`'s 5% "`, 'Rent'],
+  ])('the text %j finds only %s', async (text, expectedDescription) => {
+    await openSearch({ entries: ENTRIES });
+
+    await fillField(SEARCH_TEXT_LABEL, text);
+
+    expect(listResultDescriptions()).toEqual([expectedDescription]);
+  });
+
+  test('the clear button empties the search text', async () => {
+    await openSearch({ entries: ENTRIES });
+    await fillField(SEARCH_TEXT_LABEL, 'gym');
+
+    await pressButton('Clear search text');
+
+    expect(listResultDescriptions()).toHaveLength(5);
+  });
+
+  test('Clear filters, offered when nothing matches, keeps the period', async () => {
+    await openSearch({ entries: ENTRIES });
+    await fillPeriod('02/01/2027', '02/28/2027');
+    await selectFilter('Type', 'Receivable');
+    await selectFilter('Status', 'Paid');
+    await fillField(SEARCH_TEXT_LABEL, 'boat');
+
+    await pressButton('Clear filters');
+
+    expect(listResultDescriptions()).toEqual(['Insurance']);
+  });
+
+  test('the search is kept across tabs', async () => {
+    await openSearch({ entries: ENTRIES });
+    await fillField(SEARCH_TEXT_LABEL, 'gym');
+
+    await pressByTestId('tab-month');
+    await pressByTestId('tab-search');
+
+    expect(listResultDescriptions()).toEqual(['Gym']);
+  });
+});
+
+describe('links from Month', () => {
+  const entries = [...ENTRIES, buildEntry({ description: 'Tax', dueDate: '2026-11-15' })];
+
+  test('acceptance check 5: the overdue link lists the overdue entries of every month', async () => {
+    await renderApp({ entries });
+
+    await pressByRole('link', '2 overdue');
+
+    expect(getPeriodTexts()).toEqual(['11/15/2026', '01/11/2027']);
+    expect(getFilterOption('Status', 'Overdue')).toBeChecked();
+    expect(listResultDescriptions()).toEqual(['Tax', 'Água']);
+  });
+
+  test('following the same link again resets the other filters', async () => {
+    await renderApp({ entries });
+    await pressByRole('link', '2 overdue');
+    await selectFilter('Type', 'Receivable');
+    await fillField(SEARCH_TEXT_LABEL, 'salary');
+    await pressByTestId('tab-month');
+
+    await pressByRole('link', '2 overdue');
+
+    expect(listResultDescriptions()).toEqual(['Tax', 'Água']);
+  });
+
+  test('the tab button keeps the search that a link started', async () => {
+    await renderApp({ entries });
+    await pressByRole('link', '2 overdue');
+
+    await pressByTestId('tab-month');
+    await pressByTestId('tab-search');
+
+    expect(listResultDescriptions()).toEqual(['Tax', 'Água']);
+  });
+
+  test('"See all open entries" spans the first to the last open entry', async () => {
+    await openSearch({
+      entries: [
+        ...entries,
+        ...Array.from({ length: 6 }, () => buildEntry({ dueDate: '2028-03-01' })),
+      ],
+    });
+    await pressByTestId('tab-month');
+
+    await pressButton('See all open entries');
+
+    expect(getPeriodTexts()).toEqual(['11/15/2026', '03/01/2028']);
+    expect(screen.getByRole('heading', { name: '11 entries' })).toBeOnTheScreen();
+  });
+});
