@@ -51,7 +51,7 @@ function openLinkedDate(
     return;
   }
   // Returning to Month would close an open form and discard its input.
-  if (!navigation.getRootState().routes.some(({ name }) => name === 'EntryForm')) {
+  if (!navigation.getRootState()?.routes.some(({ name }) => name === 'EntryForm')) {
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Month' }));
   }
 }

@@ -9,10 +9,10 @@ import type { Services } from '@/lib/services';
 import { buildDefaultSettings, type Settings } from '@/lib/settings/settings';
 import { getDatabase, type Database } from '@/lib/storage/database';
 
-export type DatabaseStatus = 'opening' | 'ready' | 'damaged' | 'newer-schema';
+type DatabaseStatus = 'opening' | 'ready' | 'damaged' | 'newer-schema';
 
 /** `prompt-due` is locked, with a system prompt to show as soon as the app is active. */
-export type LockStatus = 'prompt-due' | 'prompting' | 'refused' | 'unlocked';
+type LockStatus = 'prompt-due' | 'prompting' | 'refused' | 'unlocked';
 
 /** A URL or a tap on a reminder. */
 export interface IncomingLink {
