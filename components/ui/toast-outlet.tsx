@@ -60,10 +60,12 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-/** Draws the current toast on the focused screen. */
+/** Draws the current toast on the focused screen. Under the Lock gate it waits for the unlock. */
 export function ToastOutlet(): ReactElement | null {
   const isFocused = useIsScreenFocused();
-  const toast = useAppState((state) => (isFocused ? state.toast : null));
+  const toast = useAppState((state) =>
+    isFocused && state.lockStatus === 'unlocked' ? state.toast : null,
+  );
   return toast && <ToastBar toast={toast} />;
 }
 

@@ -33,7 +33,7 @@ async function openDayWithEntry(overrides: Partial<Entry> = {}) {
 
 function swipeRow() {
   const [detector] = screen.UNSAFE_getByType(ReanimatedSwipeable).findAllByType(GestureDetector);
-  return swipeHorizontally(detector.props.gesture, -120);
+  return swipeHorizontally(detector!.props.gesture, -120);
 }
 
 test('lists open entries before settled ones, with their installment labels', async () => {
