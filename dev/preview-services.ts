@@ -42,13 +42,20 @@ function applyDeviceParameters(
   notifier.shouldThrowOnSchedule = parameters.get('notifications') === 'throws';
 }
 
-/** With a `scenario` parameter the database is in memory. Otherwise it is kept in the browser. */
+async function fetchDatabase(url: string): Promise<Uint8Array> {
+  return new Uint8Array(await (await fetch(url)).arrayBuffer());
+}
+
+/** With a `scenario` or `database` parameter, changes stay in memory. Otherwise they persist. */
 export async function createPreviewServices(parameters: URLSearchParams): Promise<FakeServices> {
   const scenario = parameters.get('scenario');
-  const fileBytes = scenario === null ? readStoredDatabase() : undefined;
+  const databaseUrl = parameters.get('database');
+  const isPersistent = scenario === null && databaseUrl === null;
+  const storedBytes = isPersistent ? readStoredDatabase() : undefined;
+  const fileBytes = databaseUrl === null ? storedBytes : await fetchDatabase(databaseUrl);
   const services = await createFakeServices({ fileBytes, locale: readBrowserLocale() });
 
-  if (scenario === null) {
+  if (isPersistent) {
     persistDatabase(services);
   }
   if (fileBytes === undefined) {

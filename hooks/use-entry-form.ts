@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useForm, type Control, type ResolverResult, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { MAX_YEAR } from '@/lib/dates/calendar-date';
 import { MAX_DESCRIPTION_LENGTH, MAX_NOTE_LENGTH } from '@/lib/entries/entry';

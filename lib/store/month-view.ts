@@ -73,7 +73,8 @@ export async function loadMonthView(
       balanceDays && computeRequiredBalance(overview.overduePayableCents, balanceDays, today),
     isCurrentMonth,
     entries,
-    hasMoreEntries: isCurrentMonth && overview.cappedOpenCount > entries.length,
+    hasMoreEntries:
+      isCurrentMonth && overview.overdueCount + overview.cappedComingCount > entries.length,
     overview,
   };
 }
