@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { MimeType } from '@/lib/services';
 import { buildBackupFile, recordBackup, type BackupFile } from '@/lib/store/backup-actions';
+import { reportFailure } from '@/lib/store/backup-feedback';
 import { showDialog, showToast } from '@/lib/store/feedback';
-import { detectCorruption } from '@/lib/store/open-database';
 
 import { useExclusiveAction } from './use-exclusive-action';
 import { useRuntime } from './use-runtime';
@@ -42,11 +42,9 @@ export function useBackupExport(): BackupExport {
           showToast(runtime, { message: t('backup.export.saved') });
         }
       } catch (error) {
-        detectCorruption(runtime, error);
-        void showDialog(runtime, {
+        reportFailure(runtime, error, {
           title: t('backup.export.failed'),
           message: t('backup.export.failedHint'),
-          confirmLabel: t('common.ok'),
         });
       } finally {
         setBusyDestination(null);

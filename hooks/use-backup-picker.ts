@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Backup } from '@/lib/backup/backup';
 import { describeProblem } from '@/lib/backup/describe-problem';
 import { InvalidBackupError } from '@/lib/backup/invalid-backup-error';
-import { showDialog } from '@/lib/store/feedback';
+import { reportFailure } from '@/lib/store/backup-feedback';
 import { pickBackup } from '@/lib/store/import-file';
-import { detectCorruption } from '@/lib/store/open-database';
 import type { Runtime } from '@/lib/store/runtime';
 
 import { useExclusiveAction } from './use-exclusive-action';
@@ -36,14 +35,12 @@ export function useBackupPicker<Preview>(
       const backup = await pickBackup(runtime.services.files);
       setPreview(backup && (await loadPreview(runtime, backup)));
     } catch (error) {
-      detectCorruption(runtime, error);
       const isInvalid = error instanceof InvalidBackupError;
-      void showDialog(runtime, {
+      reportFailure(runtime, error, {
         title: t(isInvalid ? 'backup.invalid.title' : 'backup.import.openFailed'),
         message: isInvalid
           ? describeProblem(error.problem, t, formatter)
           : t('backup.import.openFailedHint'),
-        confirmLabel: t('common.ok'),
       });
     }
   }

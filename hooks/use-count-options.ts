@@ -1,6 +1,6 @@
 import { useFormatter } from './use-formatter';
 
-/** Returns a builder of i18next options: `count` selects the plural and `formattedCount` is shown. */
+/** Builds i18next options in which `count` selects the plural and `formattedCount` is shown. */
 export function useCountOptions(): (count: number) => { count: number; formattedCount: string } {
   const formatter = useFormatter();
   return (count) => ({ count, formattedCount: formatter.formatCount(count) });

@@ -13,9 +13,9 @@ import { useExclusiveAction } from '@/hooks/use-exclusive-action';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
 import { getBackupDate, type Backup } from '@/lib/backup/backup';
+import { reportFailure } from '@/lib/store/backup-feedback';
 import { showDialog, showToast } from '@/lib/store/feedback';
 import type { ImportAction, ImportProgress } from '@/lib/store/import-actions';
-import { detectCorruption } from '@/lib/store/open-database';
 import type { DialogContent } from '@/lib/store/runtime';
 
 function ProgressPanel({ savedCount, totalCount }: ImportProgress): ReactElement {
@@ -45,7 +45,7 @@ interface ImportSheetProps {
   children: ReactNode;
 }
 
-/** Describes `backup`, runs its import, and stays open after a failure so that it can be retried. */
+/** Describes `backup` and runs its import. It stays open after a failure, for a retry. */
 export function ImportSheet({
   backup,
   importBackup,
@@ -73,12 +73,17 @@ export function ImportSheet({
     } catch (error) {
       setIsImporting(false);
       setProgress(null);
-      detectCorruption(runtime, error);
-      void showDialog(runtime, {
+      reportFailure(runtime, error, {
         title: t('backup.import.failed'),
         message: t('backup.import.failedHint'),
-        confirmLabel: t('common.ok'),
       });
+    }
+  }
+
+  function closeIfIdle(): void {
+    // A running transaction cannot be cancelled.
+    if (!isImporting) {
+      onClose();
     }
   }
 
@@ -89,11 +94,10 @@ export function ImportSheet({
         ...buildCountOptions(backup.entries.length),
         date: getBackupDate(backup),
       })}
-      // A running transaction cannot be cancelled.
-      onClose={isImporting ? () => undefined : onClose}
+      onClose={closeIfIdle}
       footer={
         isImporting ? (
-          <Button label={t('backup.import.running')} isBusy isDisabled onPress={onClose} />
+          <Button label={t('backup.import.running')} isBusy isDisabled onPress={closeIfIdle} />
         ) : (
           <ButtonRow onCancel={onClose}>
             <Button

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Backup } from '@/lib/backup/backup';
 import { InvalidBackupError } from '@/lib/backup/invalid-backup-error';

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '@/test/fakes/create-fake-services';
 import type { FakeSqliteDriver } from '@/test/fakes/fake-sqlite-driver';
 import householdFile from '@/test/fixtures/backup-v1-household.json';
-import { pickBackupFile } from '@/test/support/backup-screen';
+import { pickBackupFile, renderBackupScreen } from '@/test/support/backup-screen';
 import { mountApp, pressButton, pressByTestId, renderApp } from '@/test/support/render-app';
 import { createTestRuntime, HOUSEHOLD } from '@/test/support/test-runtime';
 
@@ -111,6 +111,16 @@ describe('a damaged database', () => {
     await pressByTestId('next-month');
 
     expect(screen.getByText(DAMAGED_TITLE)).toBeOnTheScreen();
+  });
+
+  test('shows the error screen, and no dialog over it, when a backup finds the damage', async () => {
+    const { services } = await renderBackupScreen(HOUSEHOLD);
+    failStatements(services.sqlite, 'database disk image is malformed');
+
+    await pressButton('Create backup');
+
+    expect(screen.getByText(DAMAGED_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByTestId('confirm-dialog')).toBeNull();
   });
 });
 
