@@ -6,6 +6,7 @@ import { EntryList } from '@/components/entries/entry-list';
 import { QueryErrorState } from '@/components/ui/empty-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useSearchForm, type InitialSearch } from '@/hooks/use-search-form';
 import { useSearchResults } from '@/hooks/use-search-results';
 import type { Entry } from '@/lib/entries/entry';
@@ -13,6 +14,7 @@ import type { Entry } from '@/lib/entries/entry';
 import { EntryFilters } from './entry-filters';
 import { ExportButtons } from './export-buttons';
 import { PeriodFields } from './period-fields';
+import { ResultCell } from './result-cell';
 import { SearchBar } from './search-bar';
 import { SearchSummary } from './search-summary';
 
@@ -21,10 +23,15 @@ const NO_ENTRIES: Entry[] = [];
 /** The filters and their results. `initialSearch` is read on mount only. */
 export function SearchPanel({ initialSearch }: { initialSearch?: InitialSearch }): ReactElement {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const form = useSearchForm(initialSearch);
   const { view, hasError, retry, loadMoreRows } = useSearchResults(form.filter);
   const hasPeriodError = Object.values(form.periodErrors).some(Boolean);
   const hasResults = view !== undefined && view.entries.length > 0 && !hasError && !hasPeriodError;
+
+  function describeCount(count: number): string {
+    return t('entries.count', { count, replace: { count: formatter.formatCount(count) } });
+  }
 
   // An element, not a component: the list would remount a new component and blur its inputs.
   const listHeader = (
@@ -43,9 +50,7 @@ export function SearchPanel({ initialSearch }: { initialSearch?: InitialSearch }
         )}
       </View>
       <ExportButtons filter={hasResults ? form.filter : null} />
-      {hasResults && (
-        <SectionHeader title={t('entries.count', { count: view.totals.entryCount })} />
-      )}
+      {hasResults && <SectionHeader title={describeCount(view.totals.entryCount)} />}
     </View>
   );
 
@@ -56,6 +61,7 @@ export function SearchPanel({ initialSearch }: { initialSearch?: InitialSearch }
         testID="search-results"
         data={hasResults ? view.entries : NO_ENTRIES}
         ListHeaderComponent={listHeader}
+        CellRendererComponent={ResultCell}
         onEndReached={loadMoreRows}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"

@@ -9,7 +9,7 @@ const MAX_POINT_COUNT = 300;
 /** A bucket keeps its lowest, its highest and its last point. */
 const POINTS_PER_BUCKET = 3;
 
-export interface RunningNetPoint {
+interface RunningNetPoint {
   date: CalendarDate;
   /** The net of all entries through `date`. */
   netCents: Cents;

@@ -67,10 +67,24 @@ describe('results', () => {
     ).toBeOnTheScreen();
   });
 
-  test('one match is counted as "1 entry"', async () => {
-    await openSearch({ entries: [buildEntry()] });
+  test.each([
+    [1, '1 entry'],
+    [1200, '1,200 entries'],
+  ])('a match count of %i reads "%s"', async (length, expectedHeading) => {
+    await openSearch({ entries: Array.from({ length }, () => buildEntry()) });
 
-    expect(screen.getByRole('heading', { name: '1 entry' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+
+  test('a late layout event of a removed row is ignored', async () => {
+    await openSearch({ entries: ENTRIES });
+    const cells = screen.root.findAll(
+      (node) => typeof node.type === 'string' && node.props.index === 4,
+    );
+    const { onLayout } = cells[0]!.props;
+    await fillField(SEARCH_TEXT_LABEL, 'gym');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 400, height: 64 } } })).not.toThrow();
   });
 
   test('a net of zero has no sign', async () => {
