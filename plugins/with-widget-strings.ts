@@ -17,15 +17,10 @@ const withWidgetStrings: ConfigPlugin = (config) =>
     async (modConfig) => {
       const { projectRoot, platformProjectRoot } = modConfig.modRequest;
       for (const [language, directory] of Object.entries(RESOURCE_DIRECTORIES)) {
-        const translationPath = join(
-          projectRoot,
-          'constants/translations',
-          language,
-          'widget.json',
-        );
+        const translationPath = join(projectRoot, 'constants/translations', `${language}.json`);
         const { label, description }: Record<'label' | 'description', string> = JSON.parse(
           await readFile(translationPath, 'utf8'),
-        );
+        ).widget;
         const items = [
           buildStringItem('widget_label', label),
           buildStringItem('widget_description', description),

@@ -1,9 +1,9 @@
 import { createInstance, type i18n } from 'i18next';
 
-import en from '@/constants/translations/en';
-import es from '@/constants/translations/es';
-import id from '@/constants/translations/id';
-import pt from '@/constants/translations/pt';
+import en from '@/constants/translations/en.json';
+import es from '@/constants/translations/es.json';
+import id from '@/constants/translations/id.json';
+import pt from '@/constants/translations/pt.json';
 
 import type { Language } from './locale';
 
