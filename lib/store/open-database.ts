@@ -28,3 +28,10 @@ export function detectCorruption({ store }: Runtime, error: unknown): void {
     store.setState({ databaseStatus: 'damaged' });
   }
 }
+
+/** Renames the damaged database, which stays on the device, and opens an empty one. */
+export async function openEmptyDatabase(runtime: Runtime): Promise<void> {
+  // After a failed rename, the damaged file is opened and reported again.
+  await runtime.database.quarantine().catch(() => undefined);
+  await openDatabase(runtime);
+}

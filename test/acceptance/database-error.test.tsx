@@ -53,6 +53,24 @@ describe('a damaged database', () => {
     expect(screen.queryByRole('button', { name: 'Import backup' })).toBeNull();
   });
 
+  test('is left untouched until Start over is confirmed', async () => {
+    const { services, initialFile } = await renderDamagedApp();
+
+    await pressButton('Start over');
+
+    expectUntouchedFile(services, initialFile);
+  });
+
+  test('is kept under another name when the user starts over', async () => {
+    const { services, initialFile } = await renderDamagedApp();
+    await pressButton('Start over');
+
+    await pressByTestId('confirm-dialog');
+
+    expect(screen.getByText('No bills yet, tap + to add one.')).toBeOnTheScreen();
+    expect(services.sqlite.quarantinedFiles).toEqual([initialFile]);
+  });
+
   test('is reported again by Try again', async () => {
     const { services, initialFile } = await renderDamagedApp();
 
