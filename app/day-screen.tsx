@@ -1,15 +1,15 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DaySummaryCard } from '@/components/entries/day-summary-card';
-import { FIXED_SCROLL_POSITION, LIST_BOTTOM_PADDING } from '@/components/entries/entry-list';
 import { SwipeableEntryRow } from '@/components/entries/swipeable-entry-row';
 import { Button } from '@/components/ui/button';
 import { EmptyState, QueryErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { RecycledList } from '@/components/ui/recycled-list';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
@@ -68,13 +68,11 @@ export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): React
       </Header>
       {hasError && <QueryErrorState onRetry={retry} />}
       {!hasError && view && (
-        <FlashList
+        <RecycledList
           data={buildListItems(view.entries)}
           renderItem={renderItem}
           keyExtractor={(item) => (typeof item === 'string' ? item : `${item.status}-${item.id}`)}
           getItemType={(item) => (typeof item === 'string' ? 'heading' : item.status)}
-          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-          contentContainerStyle={styles.content}
           ListHeaderComponent={
             view.entries.length > 0 ? <DaySummaryCard date={date} totals={view.totals} /> : null
           }
@@ -101,7 +99,6 @@ export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): React
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: LIST_BOTTOM_PADDING },
   section: { paddingHorizontal: SCREEN_MARGIN },
   empty: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 3 * SPACING.xxl },
 });

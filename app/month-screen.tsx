@@ -1,13 +1,8 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, type ReactElement } from 'react';
 
-import { DayCell } from '@/components/calendar/day-cell';
-import { MonthFooter } from '@/components/calendar/month-footer';
-import { MonthGrid } from '@/components/calendar/month-grid';
-import { MonthSummary } from '@/components/calendar/month-summary';
+import { MonthList } from '@/components/calendar/month-list';
 import { MonthTitle } from '@/components/calendar/month-title';
 import { PeriodControls } from '@/components/calendar/period-controls';
-import { EntryList } from '@/components/entries/entry-list';
 import { RemindersOffBanner } from '@/components/reminders/reminders-off-banner';
 import { QueryErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -41,49 +36,18 @@ export function MonthScreen({ navigation }: TabScreenProps<'Month'>): ReactEleme
     [navigation],
   );
 
-  // The list depends on `view` alone, so the old month stays untouched until the new one is ready.
-  const list = useMemo(
-    () =>
-      view && (
-        <EntryList
-          data={view.entries}
-          ListHeaderComponent={
-            <>
-              <View style={styles.grid}>
-                <MonthGrid
-                  month={view.month}
-                  markings={Object.fromEntries(
-                    view.days.map((summary) => [summary.date, { summary }]),
-                  )}
-                  cellComponent={DayCell}
-                  onDayPress={openDay}
-                  onSwipe={shiftVisibleMonth}
-                />
-              </View>
-              <MonthSummary view={view} />
-            </>
-          }
-          ListFooterComponent={<MonthFooter view={view} />}
-        />
-      ),
-    [view, openDay, shiftVisibleMonth],
-  );
+  const goToToday = useCallback(() => showMonth(runtime, getMonthOf(today)), [runtime, today]);
 
   return (
     <Screen>
       <Header title={<MonthTitle month={view && !hasError ? view.month : visibleMonth} />}>
-        <PeriodControls
-          unit="month"
-          onToday={() => showMonth(runtime, getMonthOf(today))}
-          onShift={shiftVisibleMonth}
-        />
+        <PeriodControls unit="month" onToday={goToToday} onShift={shiftVisibleMonth} />
       </Header>
       <RemindersOffBanner />
-      {hasError ? <QueryErrorState onRetry={retry} /> : list}
+      {hasError && <QueryErrorState onRetry={retry} />}
+      {!hasError && view && (
+        <MonthList view={view} onDayPress={openDay} onSwipe={shiftVisibleMonth} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { paddingHorizontal: '2%' },
-});

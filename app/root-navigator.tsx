@@ -24,6 +24,7 @@ import { SettingsScreen } from './settings-screen';
 import { TabBar } from './tab-bar';
 import { YearScreen } from './year-screen';
 
+// `getComponent` and inline requires keep a screen's modules out of the start-up.
 const Stack = createNativeStackNavigator<StackParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -34,9 +35,9 @@ function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Month" component={MonthScreen} />
-      <Tabs.Screen name="Year" component={YearScreen} />
-      <Tabs.Screen name="Search" component={SearchScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Year" getComponent={() => YearScreen} />
+      <Tabs.Screen name="Search" getComponent={() => SearchScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }
@@ -87,14 +88,14 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Day" component={DayScreen} />
+        <Stack.Screen name="Day" getComponent={() => DayScreen} />
         <Stack.Screen
           name="EntryForm"
-          component={EntryFormScreen}
+          getComponent={() => EntryFormScreen}
           // Not `presentation: 'modal'`, which iOS would draw above the Lock gate.
           options={{ animation: 'slide_from_bottom', animationDuration: 250 }}
         />
-        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,9 +1,10 @@
-import { App } from '@/app/app';
-import { MAX_CONTENT_WIDTH } from '@/constants/theme';
-import type { Services } from '@/lib/services';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { App } from '@/app/app';
+import { MAX_CONTENT_WIDTH } from '@/constants/theme';
+import type { Services } from '@/lib/services';
 
 import { createPreviewServices, readStoredWidgetState } from './preview-services';
 import { WidgetPreview } from './widget-preview';

@@ -1,7 +1,8 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-const config = getDefaultConfig(__dirname);
+const { createMetroConfig } = require('../scripts/metro-config');
+
+const config = createMetroConfig(__dirname);
 // Without this, edits outside dev/ do not refresh the preview.
 config.watchFolders = [path.resolve(__dirname, '..')];
 

@@ -1,11 +1,12 @@
-import type { WidgetState } from '@/lib/services';
-import { buildWidget } from '@/widget/build-widget';
-import { DayDot, type DayProps } from '@/widget/day-cell';
-import { buildEmptyWidgetState } from '@/widget/widget-state';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, useColorScheme, View, type TextStyle } from 'react-native';
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 import { SvgXml } from 'react-native-svg';
+
+import type { WidgetState } from '@/lib/services';
+import { buildWidget } from '@/widget/build-widget';
+import { DayDot, type DayProps } from '@/widget/day-cell';
+import { buildEmptyWidgetState } from '@/widget/widget-state';
 
 const WIDGET_SIZE = { width: 350, height: 304 };
 

@@ -19,7 +19,10 @@ interface QueryState<Data> {
  * Runs `load`, which must be memoized, and runs it again after each change to the data.
  * A screen that is out of focus waits until it is focused again.
  */
-export function useQuery<Data>(load: QueryLoader<Data>): QueryState<Data> & { retry: () => void } {
+export function useQuery<Data>(
+  load: QueryLoader<Data>,
+  { followsRevision = true } = {},
+): QueryState<Data> & { retry: () => void } {
   const runtime = useRuntime();
   const navigation = useContext(NavigationContext);
   const [state, setState] = useState<QueryState<Data>>({ data: undefined, hasError: false });
@@ -50,8 +53,8 @@ export function useQuery<Data>(load: QueryLoader<Data>): QueryState<Data> & { re
 
     function refreshIfOutdated(): void {
       const { revision } = runtime.store.getState();
-      const isFirstRequest = requestedRevision === undefined;
-      if (isFirstRequest || (revision !== requestedRevision && navigation?.isFocused() !== false)) {
+      const isOutdated = followsRevision && revision !== requestedRevision;
+      if (requestedRevision === undefined || (isOutdated && navigation?.isFocused() !== false)) {
         requestedRevision = revision;
         void runQuery();
       }
@@ -65,7 +68,7 @@ export function useQuery<Data>(load: QueryLoader<Data>): QueryState<Data> & { re
       unsubscribeFromStore();
       removeFocusListener?.();
     };
-  }, [runtime, navigation, load]);
+  }, [runtime, navigation, load, followsRevision]);
 
   const retry = useCallback(() => incrementRevision(runtime), [runtime]);
   return { ...state, retry };

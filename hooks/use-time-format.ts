@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { padTwoDigits } from '@/lib/dates/calendar-date';
 import {
   formatTimeOfDay,
-  formatTwoDigits,
   getDayPeriod,
   getPeriodHour,
   type TimeOfDay,
@@ -22,7 +22,7 @@ export function useTimeFormat(): TimeFormat {
 
   function formatTwelveHourTime(time: TimeOfDay): string {
     const periodLabel = t(`settings.time.${getDayPeriod(time)}`);
-    return `${getPeriodHour(time.hour)}:${formatTwoDigits(time.minute)} ${periodLabel}`;
+    return `${getPeriodHour(time.hour)}:${padTwoDigits(time.minute)} ${periodLabel}`;
   }
 
   return { uses24HourClock, formatTime: uses24HourClock ? formatTimeOfDay : formatTwelveHourTime };

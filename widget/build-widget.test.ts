@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { LOGO_SVG } from '@/constants/logo-svg';
 import type { WidgetState } from '@/lib/services';
 import {
   buildNativeTrees,
@@ -11,7 +12,6 @@ import {
 } from '@/test/support/widget-tree';
 
 import { buildWidget, type WidgetSize } from './build-widget';
-import { LOGO_SVG } from './logo-svg';
 
 const SNAPSHOTS = [
   { month: '2027-01', days: [11, 20] },

@@ -3,6 +3,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
+import { LOGO_SVG } from '@/constants/logo-svg';
 import { RADII, SPACING } from '@/constants/theme';
 import { addCalendarDays, type CalendarDate } from '@/lib/dates/calendar-date';
 import {
@@ -15,7 +16,6 @@ import {
 import { formatDateTitle, formatWeekday } from '@/lib/dates/date-format';
 
 import { COLUMN_STYLE, DayCell } from './day-cell';
-import { LOGO_SVG } from './logo-svg';
 import type { WidgetContext } from './widget-context';
 
 const LOGO_SIZE = 22;

@@ -40,7 +40,7 @@ function PickerCell({
     >
       <DayNumber
         date={date}
-        size={36}
+        size="large"
         isOutsideMonth={isOutsideMonth}
         isFilled={selected}
         ringColor={date === today ? 'accent' : undefined}
@@ -86,7 +86,7 @@ export function DatePickerSheet({
           label={t('calendar.previous.month')}
           onPress={() => shiftPickerMonth(-1)}
         />
-        <AppText variant="section" aria-live="polite" style={styles.monthName}>
+        <AppText variant="section" style={styles.monthName}>
           {formatter.formatDateTitle(getFirstDateOf(month), 'monthYear')}
         </AppText>
         <IconButton

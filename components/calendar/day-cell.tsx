@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADII } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-runtime';
-import { useTheme } from '@/hooks/use-theme';
+import { createThemedStyles } from '@/hooks/use-theme';
 import {
   getDayMarker,
   getOpenNetCents,
@@ -28,7 +28,7 @@ function listCountLabels(summary: DaySummary, t: TFunction): string[] {
 
 export function DayCell({ date, summary, isOutsideMonth, onPress }: GridCellProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const formatter = useFormatter();
   const today = useToday();
   const marker = summary && getDayMarker(summary, today);
@@ -46,11 +46,11 @@ export function DayCell({ date, summary, isOutsideMonth, onPress }: GridCellProp
       testID={`day-cell-${date}`}
       aria-label={details.length > 0 ? `${dateLabel}: ${details.join(', ')}` : dateLabel}
       onPress={() => onPress(date)}
-      style={[styles.cell, showsOpenNet && { backgroundColor: colors.surface }]}
+      style={[styles.cell, showsOpenNet && styles.filled]}
     >
       <DayNumber
         date={date}
-        size={27}
+        size="small"
         isOutsideMonth={isOutsideMonth}
         isFilled={date === today}
         ringColor={marker?.isOverdue ? 'payable' : undefined}
@@ -65,14 +65,17 @@ export function DayCell({ date, summary, isOutsideMonth, onPress }: GridCellProp
   );
 }
 
-const styles = StyleSheet.create({
-  cell: {
-    alignSelf: 'stretch',
-    height: 53,
-    alignItems: 'center',
-    gap: 1.5,
-    marginHorizontal: 1.5,
-    paddingTop: 2,
-    borderRadius: RADII.control,
-  },
-});
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    cell: {
+      alignSelf: 'stretch',
+      height: 53,
+      alignItems: 'center',
+      gap: 1.5,
+      marginHorizontal: 1.5,
+      paddingTop: 2,
+      borderRadius: RADII.control,
+    },
+    filled: { backgroundColor: colors.surface },
+  }),
+);

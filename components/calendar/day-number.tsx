@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import type { ColorToken } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { createThemedStyles } from '@/hooks/use-theme';
 import { getDayOfMonth, type CalendarDate } from '@/lib/dates/calendar-date';
+
+const SMALL_SIZE = 27;
+const LARGE_SIZE = 36;
 
 interface DayNumberProps {
   date: CalendarDate;
-  size: number;
+  size: 'small' | 'large';
   isOutsideMonth: boolean;
   isFilled: boolean;
-  ringColor?: ColorToken;
+  ringColor?: 'payable' | 'accent';
 }
 
 export function DayNumber({
@@ -21,16 +23,16 @@ export function DayNumber({
   isFilled,
   ringColor,
 }: DayNumberProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const plainColor = isOutsideMonth ? 'textSecondary' : 'text';
   return (
     <View
       testID={ringColor && `ring-${ringColor}`}
       style={[
         styles.circle,
-        { width: size, height: size, borderRadius: size / 2 },
-        isFilled && { backgroundColor: colors.accent },
-        ringColor && [styles.ring, { borderColor: colors[ringColor] }],
+        styles[size],
+        isFilled && styles.filled,
+        ringColor && styles[`${ringColor}Ring`],
       ]}
     >
       <AppText
@@ -44,7 +46,13 @@ export function DayNumber({
   );
 }
 
-const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center' },
-  ring: { borderWidth: 1.75 },
-});
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    circle: { alignItems: 'center', justifyContent: 'center' },
+    small: { width: SMALL_SIZE, height: SMALL_SIZE, borderRadius: SMALL_SIZE / 2 },
+    large: { width: LARGE_SIZE, height: LARGE_SIZE, borderRadius: LARGE_SIZE / 2 },
+    filled: { backgroundColor: colors.accent },
+    payableRing: { borderWidth: 1.75, borderColor: colors.payable },
+    accentRing: { borderWidth: 1.75, borderColor: colors.accent },
+  }),
+);

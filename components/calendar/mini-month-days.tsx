@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { buildTextStyle } from '@/components/ui/app-text';
+import { buildTextStyle } from '@/components/ui/text-style';
 import { useAppState, useToday } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
 import { getDayOfMonth } from '@/lib/dates/calendar-date';

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, estimateTextWidth } from '@/components/ui/app-text';
+import { AppText } from '@/components/ui/app-text';
+import { estimateTextWidth } from '@/components/ui/text-style';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING, type ColorToken } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';

@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
+import { useMonthAnnouncement } from '@/hooks/use-month-announcement';
 import { useRequiredContext } from '@/hooks/use-required-context';
 import { useAppState } from '@/hooks/use-runtime';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
@@ -24,7 +25,7 @@ const MIN_SWIPE_DISTANCE = 48;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
 /** The library compares a marking deeply, and re-renders only the days whose marking changed. */
-export interface DayMarking {
+interface DayMarking {
   summary?: DaySummary;
   selected?: boolean;
 }
@@ -58,7 +59,7 @@ const GridDay: CalendarProps['dayComponent'] = ({ date, marking }) => {
   );
 };
 
-function WeekdayHeader(): ReactElement {
+const WeekdayHeader = memo(function WeekdayHeader(): ReactElement {
   const { firstWeekday, language } = useAppState((state) => state.locale);
   return (
     <View style={styles.weekdays} aria-hidden>
@@ -75,7 +76,7 @@ function WeekdayHeader(): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 function EmptyHeader(): null {
   return null;
@@ -100,6 +101,7 @@ export const MonthGrid = memo(function MonthGrid({
     () => ({ month, cellComponent, onDayPress }),
     [month, cellComponent, onDayPress],
   );
+  useMonthAnnouncement(month);
   const swipeGesture = Gesture.Pan()
     .withTestId('month-swipe')
     .runOnJS(true)
@@ -117,9 +119,7 @@ export const MonthGrid = memo(function MonthGrid({
         <WeekdayHeader />
         <GridContext value={config}>
           <Calendar
-            // `current` is read only at mount.
-            key={month}
-            current={getFirstDateOf(month)}
+            initialDate={getFirstDateOf(month)}
             firstDay={firstWeekday}
             showSixWeeks
             markedDates={markings}

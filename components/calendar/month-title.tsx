@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AppText, estimateTextWidth } from '@/components/ui/app-text';
+import { AppText } from '@/components/ui/app-text';
+import { estimateTextWidth } from '@/components/ui/text-style';
 import { MAX_TITLE_SCALE } from '@/constants/typography';
 import { useContentWidth } from '@/hooks/use-content-width';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useTheme } from '@/hooks/use-theme';
+import { useTotalFontScale } from '@/hooks/use-total-font-scale';
 import { getYearOf } from '@/lib/dates/calendar-date';
 import { getFirstDateOf, type CalendarMonth } from '@/lib/dates/calendar-month';
 
@@ -13,7 +14,7 @@ const CONTROLS_WIDTH = 170;
 
 /** "January 2027" as the text of `Header`, abbreviated where the name would not fit. */
 export function MonthTitle({ month }: { month: CalendarMonth }): ReactElement {
-  const { fontScale } = useTheme();
+  const fontScale = useTotalFontScale();
   const formatter = useFormatter();
   const availableWidth = useContentWidth() - CONTROLS_WIDTH;
   const date = getFirstDateOf(month);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -12,7 +12,11 @@ interface PeriodControlsProps {
 }
 
 /** Today and the two arrows, as children of `Header`. */
-export function PeriodControls({ unit, onToday, onShift }: PeriodControlsProps): ReactElement {
+export const PeriodControls = memo(function PeriodControls({
+  unit,
+  onToday,
+  onShift,
+}: PeriodControlsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -31,4 +35,4 @@ export function PeriodControls({ unit, onToday, onShift }: PeriodControlsProps):
       />
     </>
   );
-}
+});

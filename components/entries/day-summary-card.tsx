@@ -10,9 +10,8 @@ import { useContentWidth } from '@/hooks/use-content-width';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-runtime';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { describeDueDate } from '@/lib/entries/entry-labels';
 import type { PeriodTotals } from '@/lib/forecast/period-totals';
-
-import { describeDueDate } from './entry-labels';
 
 interface DaySummaryCardProps {
   date: CalendarDate;

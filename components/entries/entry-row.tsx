@@ -4,25 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { AppText, estimateTextWidth } from '@/components/ui/app-text';
+import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
+import { estimateTextWidth } from '@/components/ui/text-style';
 import { Touchable } from '@/components/ui/touchable';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/use-content-width';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime, useToday } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
+import { useTotalFontScale } from '@/hooks/use-total-font-scale';
 import {
   formatSeriesLabel,
   getDisplayStatus,
   getSignedCents,
   type Entry,
 } from '@/lib/entries/entry';
+import { describeStatus } from '@/lib/entries/entry-labels';
 import { togglePaid } from '@/lib/store/payment-actions';
 
-import { describeStatus, TYPE_ICONS } from './entry-labels';
+import { TYPE_ICONS } from './type-icons';
 
 /** The width that the icon, the checkbox and the gaps take from a row. */
 const FIXED_PARTS_WIDTH = 92;
@@ -36,7 +39,8 @@ interface EntryRowProps {
 
 function EntryRowContent({ entry, caption }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, fontScale } = useTheme();
+  const { colors } = useTheme();
+  const fontScale = useTotalFontScale();
   const runtime = useRuntime();
   const navigation = useNavigation();
   const formatter = useFormatter();

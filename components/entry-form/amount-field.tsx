@@ -3,9 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { AppText, buildTextStyle, estimateTextWidth } from '@/components/ui/app-text';
+import { AppText } from '@/components/ui/app-text';
 import { FieldError } from '@/components/ui/field';
 import { Input } from '@/components/ui/input';
+import { buildTextStyle, estimateTextWidth } from '@/components/ui/text-style';
 import { SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/use-content-width';
 import type { EntryForm } from '@/hooks/use-entry-form';

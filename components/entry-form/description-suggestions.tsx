@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TYPE_ICONS } from '@/components/entries/entry-labels';
+import { TYPE_ICONS } from '@/components/entries/type-icons';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
@@ -27,7 +27,7 @@ export function DescriptionSuggestions({ form }: { form: EntryForm }): ReactElem
     (sql) => listSuggestions(sql, description),
     [description],
   );
-  const { data: suggestions = [] } = useQuery(loadSuggestions);
+  const { data: suggestions = [] } = useQuery(loadSuggestions, { followsRevision: false });
   const isAmountEmpty = amount.trim() === '';
 
   function applySuggestion(suggestion: Suggestion): void {

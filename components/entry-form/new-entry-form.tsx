@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/theme';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useFormSubmission } from '@/hooks/use-form-submission';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useTheme } from '@/hooks/use-theme';
+import { useTotalFontScale } from '@/hooks/use-total-font-scale';
 import { AMOUNT_MODES, type EntryDraft } from '@/lib/entries/entry-draft';
 import { parseSeriesPlan } from '@/lib/entries/entry-form';
 import { createEntries } from '@/lib/store/entry-actions';
@@ -34,7 +34,7 @@ export function NewEntryForm({
   source: EntryDraft | Pick<EntryDraft, 'dueDate'>;
 }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
+  const fontScale = useTotalFontScale();
   const runtime = useRuntime();
   const form = useEntryForm(source);
   const { control } = form;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/calendar/date-field';
-import { estimateTextWidth } from '@/components/ui/app-text';
+import { estimateTextWidth } from '@/components/ui/text-style';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useAppState } from '@/hooks/use-runtime';
 import type { SearchForm } from '@/hooks/use-search-form';

@@ -14,7 +14,6 @@ import type { Entry } from '@/lib/entries/entry';
 import { EntryFilters } from './entry-filters';
 import { ExportButtons } from './export-buttons';
 import { PeriodFields } from './period-fields';
-import { ResultCell } from './result-cell';
 import { SearchBar } from './search-bar';
 import { SearchSummary } from './search-summary';
 
@@ -61,7 +60,6 @@ export function SearchPanel({ initialSearch }: { initialSearch?: InitialSearch }
         testID="search-results"
         data={hasResults ? view.entries : NO_ENTRIES}
         ListHeaderComponent={listHeader}
-        CellRendererComponent={ResultCell}
         onEndReached={loadMoreRows}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"

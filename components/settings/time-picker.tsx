@@ -8,9 +8,9 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/use-content-width';
 import { useTimeFormat } from '@/hooks/use-time-format';
+import { padTwoDigits } from '@/lib/dates/calendar-date';
 import {
   DAY_PERIODS,
-  formatTwoDigits,
   getDayPeriod,
   getPeriodHour,
   HOURS_PER_PERIOD,
@@ -76,7 +76,7 @@ export function TimePicker({ time, onChange }: TimePickerProps): ReactElement {
         options={uses24HourClock ? HOURS : PERIOD_HOURS[getDayPeriod(time)]}
         columnCount={COLUMN_COUNT}
         value={time.hour}
-        getOptionLabel={uses24HourClock ? formatTwoDigits : (hour) => String(getPeriodHour(hour))}
+        getOptionLabel={uses24HourClock ? padTwoDigits : (hour) => String(getPeriodHour(hour))}
         onChange={(hour) => onChange({ ...time, hour })}
       />
       <AppText variant="overline" color="textSecondary" style={styles.gridTitle}>
@@ -87,7 +87,7 @@ export function TimePicker({ time, onChange }: TimePickerProps): ReactElement {
         options={MINUTES}
         columnCount={COLUMN_COUNT}
         value={time.minute}
-        getOptionLabel={(minute) => `:${formatTwoDigits(minute)}`}
+        getOptionLabel={(minute) => `:${padTwoDigits(minute)}`}
         onChange={(minute) => onChange({ ...time, minute })}
       />
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
@@ -13,7 +13,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   name,
   color = 'accent',
   background = 'accentTint',
@@ -35,7 +35,7 @@ export function IconTile({
       <Icon name={name} color={color} size={size / 2} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

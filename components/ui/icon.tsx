@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ColorToken } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -13,7 +13,11 @@ interface IconProps {
 }
 
 /** Decorative: the control around an icon carries the label. */
-export function Icon({ name, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'text',
+  size = 20,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

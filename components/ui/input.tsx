@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { MAX_TOTAL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
 
-import { buildTextStyle, type TextAppearance } from './app-text';
+import { buildTextStyle, type TextAppearance } from './text-style';
 
 export interface InputProps extends Omit<MaskInputProps, 'onChangeText'> {
   'aria-label': string;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -13,17 +13,10 @@ interface RadioCardProps {
   detail?: string;
   isSelected: boolean;
   onPress: () => void;
-  labelStyle?: TextStyle;
 }
 
 /** One choice in a sheet. */
-export function RadioCard({
-  label,
-  detail,
-  isSelected,
-  onPress,
-  labelStyle,
-}: RadioCardProps): ReactElement {
+export function RadioCard({ label, detail, isSelected, onPress }: RadioCardProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -38,9 +31,7 @@ export function RadioCard({
       ]}
     >
       <View style={styles.texts}>
-        <AppText weight="medium" style={labelStyle}>
-          {label}
-        </AppText>
+        <AppText weight="medium">{label}</AppText>
         {detail !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {detail}

@@ -1,3 +1,5 @@
+import { padTwoDigits } from './calendar-date';
+
 export const HOURS_PER_PERIOD = 12;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -11,10 +13,6 @@ export interface TimeOfDay {
   minute: number;
 }
 
-export function formatTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 /** `text` must be a valid `HH:MM`. */
 export function parseTimeOfDay(text: string): TimeOfDay {
   return { hour: Number(text.slice(0, 2)), minute: Number(text.slice(3)) };
@@ -22,7 +20,7 @@ export function parseTimeOfDay(text: string): TimeOfDay {
 
 /** Returns `HH:MM`, which is both the stored form and the 24-hour display. */
 export function formatTimeOfDay({ hour, minute }: TimeOfDay): string {
-  return `${formatTwoDigits(hour)}:${formatTwoDigits(minute)}`;
+  return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
 }
 
 /** Returns the hour on a 12-hour clock, from 1 to 12. */

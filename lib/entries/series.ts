@@ -2,7 +2,7 @@ import { addCalendarDays, addCalendarMonths, type CalendarDate } from '@/lib/dat
 import type { Cents } from '@/lib/money/cents';
 
 export const SERIES_KINDS = ['installments', 'recurring'] as const;
-export type SeriesKind = (typeof SERIES_KINDS)[number];
+type SeriesKind = (typeof SERIES_KINDS)[number];
 
 export const SERIES_INTERVALS = [
   'weekly',

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { ENTRY_TYPES, formatSeriesLabel, getDisplayStatus, type Entry } from '@/lib/entries/entry';
+import { describeStatus } from '@/lib/entries/entry-labels';
 import type { PeriodTotals } from '@/lib/forecast/period-totals';
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { Language } from '@/lib/i18n/locale';
@@ -98,9 +99,7 @@ function renderRow(entry: Entry, today: CalendarDate, options: PdfOptions): Mark
   const { t, formatter } = options;
   const seriesLabel = formatSeriesLabel(entry);
   const status = getDisplayStatus(entry, today);
-  const statusText = t(
-    status === 'paid' ? `entries.settled.${entry.type}` : `entries.status.${status}`,
-  );
+  const statusText = describeStatus(entry, today, t);
   const amountText = formatColumnAmount(entry.amountCents, options);
   // <bdi> keeps a right-to-left description from reordering the series label.
   return html`<tr>

@@ -113,7 +113,7 @@ export async function readPermissionState(
   const row = await queryRow<{ hasRequested: number; hasOpenEntry: number }>(
     sql,
     `SELECT has_requested_permission AS hasRequested,
-       EXISTS (SELECT 1 FROM entries WHERE status = 'open') AS hasOpenEntry
+       (SELECT min(due_date) FROM entries WHERE status = 'open') IS NOT NULL AS hasOpenEntry
      FROM app_state`,
   );
   return { hasRequested: row.hasRequested === 1, hasOpenEntry: row.hasOpenEntry === 1 };

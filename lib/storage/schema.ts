@@ -34,7 +34,9 @@ CREATE TABLE entries (
   CHECK ((series_id IS NULL) = (series_count IS NULL))
 ) STRICT;
 
-CREATE INDEX entries_by_due_date ON entries (due_date, status, type, amount_cents);
+-- Covers the totals of a period, including those of a text search.
+CREATE INDEX entries_by_due_date
+  ON entries (due_date, status, type, amount_cents, folded_description, folded_note);
 CREATE INDEX open_entries_by_due_date ON entries (due_date, status, type, amount_cents)
   WHERE status = 'open';
 CREATE INDEX final_entries_by_due_date ON entries (due_date) WHERE series_index = series_count;

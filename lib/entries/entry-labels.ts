@@ -1,13 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { IconName } from '@/components/ui/icon';
 import { countDaysBetween, type CalendarDate } from '@/lib/dates/calendar-date';
-import { getDisplayStatus, type Entry, type EntryType } from '@/lib/entries/entry';
 
-export const TYPE_ICONS: Record<EntryType, IconName> = {
-  payable: 'arrow-up',
-  receivable: 'arrow-down',
-};
+import { getDisplayStatus, type Entry } from './entry';
 
 /** Returns "Due tomorrow", "Due in 5 days" or "Overdue by 3 days". */
 export function describeDueDate(dueDate: CalendarDate, today: CalendarDate, t: TFunction): string {

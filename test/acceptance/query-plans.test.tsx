@@ -1,0 +1,61 @@
+import type { SqlReader } from '@/lib/storage/database';
+import type { FakeServices } from '@/test/fakes/create-fake-services';
+import type { ExecutedStatement } from '@/test/fakes/fake-sqlite-driver';
+import { fillField, pressByRole, pressByTestId, renderApp } from '@/test/support/render-app';
+import { HOUSEHOLD } from '@/test/support/test-runtime';
+
+/** `final` and `later` are aliases of the entries table. */
+const ENTRIES_SCAN_PATTERN = /^SCAN (entries|final|later)\b/;
+
+async function listEntriesPlanSteps(sql: SqlReader, statements: ExecutedStatement[]) {
+  const steps: string[] = [];
+  for (const { statement, parameters } of statements) {
+    if (/\bentries\b/.test(statement)) {
+      const rows = await sql.queryRows<{ detail: string }>(
+        `EXPLAIN QUERY PLAN ${statement}`,
+        parameters,
+      );
+      steps.push(...rows.map((row) => row.detail));
+    }
+  }
+  return steps;
+}
+
+async function saveEntry() {
+  await pressByTestId('add-entry');
+  await fillField('Amount', '10');
+  await fillField('Description', 'Dentist');
+  await pressByTestId('save-entry');
+}
+
+// The statements include those of the reminder and widget syncs.
+test.each<[string, () => Promise<void>]>([
+  ['the start', async () => undefined],
+  ['a month switch', () => pressByTestId('next-month')],
+  ['opening a day', () => pressByTestId('day-cell-2027-01-12')],
+  ['a save', saveEntry],
+  ['marking paid', () => pressByRole('checkbox', 'Mark Water as paid')],
+])('no statement up to and including %s scans the entries', async (_, interact) => {
+  const statements: ExecutedStatement[] = [];
+  function configure({ sqlite, notifier }: FakeServices) {
+    notifier.permissionStatus = 'requestable';
+    sqlite.afterStatement = (executed) => statements.push(executed);
+  }
+  const { database } = await renderApp({ ...HOUSEHOLD, configure });
+  await interact();
+
+  const steps = await database.read((sql) => listEntriesPlanSteps(sql, [...statements]));
+
+  expect(steps).toContainEqual(expect.stringMatching(/^SEARCH entries/));
+  expect(steps.filter((step) => ENTRIES_SCAN_PATTERN.test(step))).toEqual([]);
+});
+
+test('a month switch takes four statements', async () => {
+  const { services } = await renderApp(HOUSEHOLD);
+  const statements: string[] = [];
+  services.sqlite.beforeStatement = (statement) => statements.push(statement);
+
+  await pressByTestId('next-month');
+
+  expect(statements).toHaveLength(4);
+});
