@@ -5,6 +5,7 @@ import type { MimeType } from '@/lib/services';
 import { buildBackupFile, recordBackup, type BackupFile } from '@/lib/store/backup-actions';
 import { reportFailure } from '@/lib/store/backup-feedback';
 import { showDialog, showToast } from '@/lib/store/feedback';
+import { shareWhenUnlocked } from '@/lib/store/share-file';
 
 import { useExclusiveAction } from './use-exclusive-action';
 import { useRuntime } from './use-runtime';
@@ -53,7 +54,7 @@ export function useBackupExport(): BackupExport {
   }
 
   async function shareFile({ fileName, text }: BackupFile): Promise<boolean> {
-    await files.shareFile(await files.writeTemporaryFile(fileName, text), MIME_TYPE);
+    await shareWhenUnlocked(runtime, await files.writeTemporaryFile(fileName, text), MIME_TYPE);
     setBusyDestination(null);
     // The share sheet does not report a cancel.
     return showDialog(runtime, {

@@ -6,6 +6,7 @@ import { MAX_ENTRY_COUNT } from '@/lib/entries/entry';
 import { EntryLimitError } from '@/lib/store/entry-actions';
 import { showDialog } from '@/lib/store/feedback';
 
+import { useCloseScreen } from './use-close-screen';
 import { useExclusiveAction } from './use-exclusive-action';
 import { useFormatter } from './use-formatter';
 import { useRuntime } from './use-runtime';
@@ -22,6 +23,7 @@ export function useFormSubmission(isDirty: boolean): FormSubmission {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const formatter = useFormatter();
   const { isBusy, runExclusive } = useExclusiveAction();
   const [saveError, setSaveError] = useState<string>();
@@ -39,7 +41,8 @@ export function useFormSubmission(isDirty: boolean): FormSubmission {
   }
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSavedRef.current || (await confirmDiscard())) {
+    // A running save closes the form itself, or keeps it open with its error.
+    if (isSavedRef.current || (!isBusy && (await confirmDiscard()))) {
       navigation.dispatch(data.action);
     }
   });
@@ -62,7 +65,7 @@ export function useFormSubmission(isDirty: boolean): FormSubmission {
       }
       isSavedRef.current = true;
       runtime.services.systemUi.playLightHaptic();
-      navigation.goBack();
+      closeScreen();
     });
   }
 

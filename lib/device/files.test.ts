@@ -6,9 +6,10 @@ import { Platform } from 'react-native';
 import { clearFileSystem, createFile, readDirectory } from '@/test/support/file-system';
 
 import { files } from './files';
+import { lifecycle } from './lifecycle';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 beforeEach(clearFileSystem);
 
@@ -29,6 +30,21 @@ test('shareFile passes the MIME type', async () => {
   await files.shareFile('file:///report.csv', 'text/csv');
 
   expect(shareAsync).toHaveBeenCalledWith('file:///report.csv', { mimeType: 'text/csv' });
+});
+
+test('shareFile resolves when the app leaves, on iOS only', async () => {
+  jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => undefined));
+  jest.spyOn(lifecycle, 'subscribe').mockImplementationOnce((listener) => {
+    listener('background');
+    return () => undefined;
+  });
+
+  const outcome = await Promise.race([
+    files.shareFile('file:///report.csv', 'text/csv').then(() => 'resolved'),
+    new Promise((resolve) => setTimeout(resolve, 0, 'pending')),
+  ]);
+
+  expect(outcome).toBe(Platform.OS === 'ios' ? 'resolved' : 'pending');
 });
 
 test('pickFile accepts any type and measures the copy', async () => {

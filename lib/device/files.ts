@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 
 import type { Files, MimeType } from '@/lib/services';
 
+import { lifecycle } from './lifecycle';
+
 const EXPORT_DIRECTORY_NAME = 'exports';
 // expo-document-picker and expo-print create the other two.
 const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
@@ -38,6 +40,18 @@ async function saveToDirectory(
   }
 }
 
+/** On iOS the app closes the sheet when it leaves, and that may not settle `shareAsync`. */
+function shareFile(uri: string, mimeType: MimeType): Promise<void> {
+  const sharing = shareAsync(uri, { mimeType });
+  if (Platform.OS !== 'ios') {
+    return sharing;
+  }
+  return new Promise((resolve, reject) => {
+    const unsubscribe = lifecycle.subscribe((status) => status === 'background' && resolve());
+    void sharing.then(resolve, reject).finally(unsubscribe);
+  });
+}
+
 export const files: Files = {
   async writeTemporaryFile(fileName, text) {
     const file = prepareExportFile(fileName);
@@ -45,7 +59,7 @@ export const files: Files = {
     return file.uri;
   },
 
-  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+  shareFile,
 
   async pickFile() {
     // Android providers often report a JSON file as `application/octet-stream`.

@@ -12,6 +12,7 @@ import { listDaySummaries } from '@/lib/storage/summary-repository';
 import { showDialog } from './feedback';
 import { detectCorruption } from './open-database';
 import type { Runtime } from './runtime';
+import { shareWhenUnlocked } from './share-file';
 
 function createCurrentFormatter({ store }: Runtime): Formatter {
   const { locale, settings } = store.getState();
@@ -26,11 +27,12 @@ async function loadPdfReport(sql: SqlReader, filter: EntryFilter): Promise<Repor
   };
 }
 
-async function shareCsv({ database, services }: Runtime, filter: EntryFilter): Promise<void> {
+async function shareCsv(runtime: Runtime, filter: EntryFilter): Promise<void> {
+  const { database, services } = runtime;
   const entries = await database.read((sql) => listEntries(sql, filter));
   const fileName = buildReportFileName(filter, 'csv');
   const uri = await services.files.writeTemporaryFile(fileName, buildCsv(entries));
-  await services.files.shareFile(uri, 'text/csv');
+  await shareWhenUnlocked(runtime, uri, 'text/csv');
 }
 
 async function offerCsvExport(runtime: Runtime, { filter, totals }: Report): Promise<void> {
@@ -66,7 +68,7 @@ async function sharePdf(runtime: Runtime, filter: EntryFilter): Promise<void> {
     page,
   });
   const uri = await services.pdfRenderer.renderPdf(html, buildReportFileName(filter, 'pdf'), page);
-  await services.files.shareFile(uri, 'application/pdf');
+  await shareWhenUnlocked(runtime, uri, 'application/pdf');
 }
 
 /** Writes the entries that match `filter` to a file and opens the share sheet. Never rejects. */

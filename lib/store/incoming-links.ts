@@ -8,9 +8,13 @@ import { isContentVisible } from './lock-controller';
 import { togglePaid } from './payment-actions';
 import type { IncomingLink, Runtime } from './runtime';
 
+/** A link that waited longer than this for the unlock was abandoned. */
+const LINK_TIMEOUT_MS = 120_000;
+
 /** Queues URLs and taps on reminders, including the one that launched the app. */
 export function collectIncomingLinks({ services, store }: Runtime): Unsubscribe {
-  function enqueueLink(link: IncomingLink): void {
+  function enqueueLink(target: Omit<IncomingLink, 'receivedAtMs'>): void {
+    const link = { ...target, receivedAtMs: Date.now() };
     store.setState(({ pendingLinks }) => ({ pendingLinks: [...pendingLinks, link] }));
   }
 
@@ -65,7 +69,10 @@ export function followIncomingLinks(
     store.setState({ pendingLinks: [] });
     // An open dialog belongs to the screen that the link is about to cover.
     state.dialog?.onClose(false);
-    for (const { date, entryIdToMarkPaid } of state.pendingLinks) {
+    const links = state.pendingLinks.filter(
+      ({ receivedAtMs }) => Date.now() - receivedAtMs <= LINK_TIMEOUT_MS,
+    );
+    for (const { date, entryIdToMarkPaid } of links) {
       openDate(date);
       if (entryIdToMarkPaid !== undefined) {
         void markPaidFromReminder(runtime, entryIdToMarkPaid);

@@ -20,6 +20,7 @@ export interface IncomingLink {
   date: CalendarDate | null;
   /** Set by a reminder's "Mark as paid" action. */
   entryIdToMarkPaid?: string;
+  receivedAtMs: number;
 }
 
 export interface Toast {

@@ -95,6 +95,12 @@ describe('Android app', () => {
     );
   });
 
+  test('a recreated activity drops its old link before it starts', () => {
+    expect(readOutput(`${MAIN}/java/app/duedot/MainActivity.kt`)).toMatch(
+      /LAUNCHED_FROM_HISTORY[^}]*intent\.data = null }[^}]*super\.onCreate\(null\)/,
+    );
+  });
+
   test('the adaptive icon has a monochrome layer', () => {
     expect(readOutput(`${MAIN}/res/mipmap-anydpi-v26/ic_launcher.xml`)).toContain('<monochrome');
   });
@@ -188,6 +194,16 @@ describe('iOS app', () => {
     expect(readOutput('ios/Duedot/AppDelegate.swift')).toMatch(
       /didFinishLaunchingWithOptions[^}]*"SQLite"[^}]*isExcludedFromBackup = true[^}]*setResourceValues/,
     );
+  });
+
+  test.each([
+    [
+      'closes the share sheet on leaving',
+      /didEnterBackground.*UIActivityViewController.*dismiss.*return super/,
+    ],
+    ["deletes the picker's inbox", /"-Inbox".*removeItem.*return super/],
+  ])('the app delegate %s', (_, pattern) => {
+    expect(readOutput('ios/Duedot/AppDelegate.swift')).toMatch(pattern);
   });
 });
 
