@@ -49,6 +49,7 @@ export function NewEntryForm({
     repeatCount,
     installmentCount,
     amountMode,
+    originalDay: form.getValues('originalDay'),
   });
   const saveForm = form.handleSubmit(({ draft }) =>
     submitWrite(() => createEntries(runtime, draft)),

@@ -64,6 +64,11 @@ export function addCalendarMonths(date: CalendarDate, monthCount: number): Calen
   return toCalendarDate(addMonths(toLocalDate(date), monthCount));
 }
 
+/** Moves within the month of `date`, and clamps to its last day. */
+export function moveToDay(date: CalendarDate, dayOfMonth: number): CalendarDate {
+  return date.slice(0, 8) + padTwoDigits(Math.min(dayOfMonth, getDaysInMonth(toLocalDate(date))));
+}
+
 /** Negative when `to` is before `from`. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   return differenceInCalendarDays(toLocalDate(to), toLocalDate(from));

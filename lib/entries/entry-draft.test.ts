@@ -57,3 +57,12 @@ test('buildRecords marks entries before paidBeforeDate as paid on their due date
 
   expect(entries.map((entry) => entry.paidDate)).toEqual(['2026-11-11', '2026-12-11', null]);
 });
+
+test.each([
+  ['2027-02-28', '2027-03-31'],
+  ['2027-02-10', '2027-03-10'],
+])('listOccurrences with the original day 31 follows %s with %s', (dueDate, expected) => {
+  const seriesPlan = { kind: 'recurring', interval: 'monthly', count: 2, originalDay: 31 } as const;
+
+  expect(listOccurrences({ amountCents: 100, dueDate, seriesPlan })[1]?.dueDate).toBe(expected);
+});

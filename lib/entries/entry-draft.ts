@@ -1,15 +1,21 @@
-import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { moveToDay, type CalendarDate } from '@/lib/dates/calendar-date';
 import { splitTotal, type Cents } from '@/lib/money/cents';
 
 import { buildPaymentFields, type Entry } from './entry';
-import { addIntervals, type Series, type SeriesInterval } from './series';
+import { addIntervals, isMonthBased, type Series, type SeriesInterval } from './series';
 
 export const AMOUNT_MODES = ['perInstallment', 'total'] as const;
 export type AmountMode = (typeof AMOUNT_MODES)[number];
 
 export type SeriesPlan =
   | { kind: 'installments'; count: number; amountMode: AmountMode }
-  | { kind: 'recurring'; count: number; interval: SeriesInterval };
+  | {
+      kind: 'recurring';
+      count: number;
+      interval: SeriesInterval;
+      /** The day of the month of a renewed series, whose first new date may itself be clamped. */
+      originalDay?: number;
+    };
 
 /** The fields of a draft that decide when and how much is due. */
 export interface DraftSchedule extends Pick<Entry, 'amountCents' | 'dueDate'> {
@@ -36,7 +42,13 @@ export function getOccurrenceDate(
   plan: SeriesPlan,
   offset: number,
 ): CalendarDate {
-  return addIntervals(firstDueDate, getPlanInterval(plan), offset);
+  const interval = getPlanInterval(plan);
+  const date = addIntervals(firstDueDate, interval, offset);
+  const originalDay = plan.kind === 'recurring' && isMonthBased(interval) && plan.originalDay;
+  // A first date that the user moved to another day anchors the series itself.
+  return originalDay && moveToDay(firstDueDate, originalDay) === firstDueDate
+    ? moveToDay(date, originalDay)
+    : date;
 }
 
 export function listOccurrences({ amountCents, dueDate, seriesPlan }: DraftSchedule): Occurrence[] {

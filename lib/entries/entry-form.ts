@@ -29,6 +29,8 @@ export interface EntryFormValues {
   interval: SeriesInterval;
   /** Null until the user edits it, so that it follows `interval`. */
   repeatCount: string | null;
+  /** Has no field. A renewal passes it on to the new series. */
+  originalDay?: number;
   areEarlierPaid: boolean;
   isPaid: boolean;
   paidDate: string;
@@ -91,6 +93,7 @@ export function buildFormValues(source: FormSource, context: EntryFormContext): 
     isRepeating: seriesPlan?.kind === 'recurring',
     interval: seriesPlan?.kind === 'recurring' ? seriesPlan.interval : 'monthly',
     repeatCount: null,
+    ...(seriesPlan?.kind === 'recurring' && { originalDay: seriesPlan.originalDay }),
     areEarlierPaid: false,
     isPaid: paidDate !== null,
     paidDate: formatDateInput(paidDate ?? context.today, context.dateOrder),
@@ -104,18 +107,18 @@ export function parseCount(text: string, minimum: number): number | null {
 
 type SeriesValues = Pick<
   EntryFormValues,
-  'isRepeating' | 'interval' | 'repeatCount' | 'installmentCount' | 'amountMode'
+  'isRepeating' | 'interval' | 'repeatCount' | 'installmentCount' | 'amountMode' | 'originalDay'
 >;
 
 /** Returns null for a single entry and undefined for an invalid count. */
 export function parseSeriesPlan(values: SeriesValues): SeriesPlan | null | undefined {
-  const { interval, repeatCount, amountMode } = values;
+  const { interval, repeatCount, amountMode, originalDay } = values;
   if (values.isRepeating) {
     const count =
       repeatCount === null
         ? DEFAULT_REPEAT_COUNTS[interval]
         : parseCount(repeatCount, MIN_SERIES_COUNT);
-    return count === null ? undefined : { kind: 'recurring', count, interval };
+    return count === null ? undefined : { kind: 'recurring', count, interval, originalDay };
   }
   const count = parseCount(values.installmentCount, 1);
   if (count === null) {

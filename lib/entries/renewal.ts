@@ -1,4 +1,9 @@
-import { addCalendarDays, type CalendarDate, type DateRange } from '@/lib/dates/calendar-date';
+import {
+  addCalendarDays,
+  getDayOfMonth,
+  type CalendarDate,
+  type DateRange,
+} from '@/lib/dates/calendar-date';
 
 import type { Entry } from './entry';
 import type { EntryDraft } from './entry-draft';
@@ -28,29 +33,35 @@ export function getRenewalRange(today: CalendarDate): DateRange {
  * The final date may have been clamped to a month's end. An earlier date that leads to it still
  * has the original day: the first one, or the previous one after the series was moved.
  */
-function getNextDueDate(ending: EndingSeries): CalendarDate {
-  const { dueDate, interval } = ending;
+function findAnchor(ending: EndingSeries): { date: CalendarDate; offset: number } {
+  const { dueDate, interval, previousDueDate } = ending;
   const anchors = [
     { date: ending.firstDueDate, offset: ending.count - 1 },
-    { date: ending.previousDueDate, offset: 1 },
+    ...(previousDueDate === null ? [] : [{ date: previousDueDate, offset: 1 }]),
   ];
-  for (const { date, offset } of anchors) {
-    if (date !== null && addIntervals(date, interval, offset) === dueDate) {
-      return addIntervals(date, interval, offset + 1);
+  return (
+    anchors.find(({ date, offset }) => addIntervals(date, interval, offset) === dueDate) ?? {
+      date: dueDate,
+      offset: 0,
     }
-  }
-  return addIntervals(dueDate, interval, 1);
+  );
 }
 
 export function buildRenewalDraft(ending: EndingSeries): EntryDraft {
   const { type, description, amountCents, note, interval } = ending;
+  const anchor = findAnchor(ending);
   return {
     type,
     description,
     amountCents,
     note,
-    dueDate: getNextDueDate(ending),
-    seriesPlan: { kind: 'recurring', interval, count: DEFAULT_REPEAT_COUNTS[interval] },
+    dueDate: addIntervals(anchor.date, interval, anchor.offset + 1),
+    seriesPlan: {
+      kind: 'recurring',
+      interval,
+      count: DEFAULT_REPEAT_COUNTS[interval],
+      originalDay: getDayOfMonth(anchor.date),
+    },
     paidBeforeDate: null,
   };
 }

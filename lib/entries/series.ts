@@ -37,6 +37,10 @@ const INTERVAL_LENGTHS: Record<SeriesInterval, { dayCount: number } | { monthCou
   yearly: { monthCount: 12 },
 };
 
+export function isMonthBased(interval: SeriesInterval): boolean {
+  return 'monthCount' in INTERVAL_LENGTHS[interval];
+}
+
 /** Offsets are computed from `anchorDate` so that a clamped February does not shift later months. */
 export function addIntervals(
   anchorDate: CalendarDate,

@@ -45,6 +45,15 @@ test('a later entry of the other type does not hide the notice', async () => {
   expect(hasNotice()).toBe(true);
 });
 
+test('a later entry with another description does not hide the notice', async () => {
+  await renderApp({
+    ...NOVEMBER,
+    entries: [buildEntry({ description: 'Water', dueDate: '2028-01-01' })],
+  });
+
+  expect(hasNotice()).toBe(true);
+});
+
 test('Renew prefills the amount, the interval and the next date', async () => {
   await renderApp({
     ...NOVEMBER,
@@ -80,4 +89,14 @@ test('Dismiss lasts through a restart', async () => {
   await restartApp(services);
 
   expect(hasNotice()).toBe(false);
+});
+
+test('a renewal that starts on a clamped date returns to the original day', async () => {
+  const seriesPlan = { kind: 'recurring', count: 6, interval: 'monthly' } as const;
+  await renderApp({ drafts: [buildDraft({ dueDate: '2026-08-31', seriesPlan })] });
+  await pressButton('Renew');
+
+  await pressByTestId('save-entry');
+
+  expect(screen.getByRole('button', { name: /^Rent, 2\/12.*Mar 31/ })).toBeOnTheScreen();
 });
