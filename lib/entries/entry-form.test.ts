@@ -37,6 +37,12 @@ test.each<[Partial<EntryFormValues>, object]>([
   expect(parseValues(overrides)).toEqual({ errors });
 });
 
+test('parseEntryForm accepts a total of one cent for each installment', () => {
+  const result = parseValues({ amount: '0.10', installmentCount: '10', amountMode: 'total' });
+
+  expect(result).toMatchObject({ draft: { amountCents: 10 } });
+});
+
 test('parseEntryForm trims the description and the note', () => {
   expect(parseValues({ description: ' Rent ', note: ' flat 2\n' })).toMatchObject({
     fields: { description: 'Rent', note: 'flat 2' },

@@ -40,3 +40,10 @@ test.each([
 ])('getRequiredBalanceRange for %s is %j', (month, expected) => {
   expect(getRequiredBalanceRange(month, TODAY)).toEqual(expected);
 });
+
+test('getRequiredBalanceRange includes the current month on its last day', () => {
+  expect(getRequiredBalanceRange('2027-01', '2027-01-31')).toEqual({
+    from: '2027-01-31',
+    to: '2027-03-02',
+  });
+});

@@ -62,3 +62,14 @@ test('recordBackup does not cover a change made after the file was built', async
     backupOutdatedAt: '2027-01-11T12:00:00.000Z',
   });
 });
+
+test('a later change keeps the time of the oldest change that has no backup', async () => {
+  const runtime = await createTestRuntime({ drafts: [buildDraft()], now: '2027-01-11T12:00Z' });
+  jest.setSystemTime(new Date('2027-01-20T12:00Z'));
+
+  await createEntries(runtime, buildDraft());
+
+  expect(await runtime.database.read(getBackupStatus)).toMatchObject({
+    backupOutdatedAt: '2027-01-11T12:00:00.000Z',
+  });
+});
