@@ -3,12 +3,11 @@ import { createFormatter } from '@/lib/i18n/formatter';
 import householdFile from '@/test/fixtures/backup-v1-household.json';
 import {
   buildBackupText,
-  buildEntries,
   buildLoanEntry,
   buildLoanSeries,
   DEFAULT_SETTINGS,
 } from '@/test/support/backup-builders';
-import { buildEntry } from '@/test/support/builders';
+import { buildEntries, buildEntry } from '@/test/support/builders';
 
 import { describeProblem } from './describe-problem';
 import { InvalidBackupError } from './invalid-backup-error';

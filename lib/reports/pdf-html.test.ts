@@ -3,7 +3,7 @@ import { buildRangeFilter, type EntryFilter } from '@/lib/entries/entry-filter';
 import { computePeriodTotals } from '@/lib/forecast/period-totals';
 import { createI18n } from '@/lib/i18n/create-i18n';
 import { createFormatter } from '@/lib/i18n/formatter';
-import { buildDaySummary, buildEntry } from '@/test/support/builders';
+import { buildDaySummary, buildEntries, buildEntry } from '@/test/support/builders';
 
 import { buildPdfHtml } from './pdf-html';
 import { PDF_PAGES } from './pdf-layout';
@@ -37,10 +37,6 @@ function buildHtml(
 
 function extractText(html: string): string {
   return html.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
-}
-
-function buildEntries(count: number, description = 'Rent'): Entry[] {
-  return Array.from({ length: count }, () => buildEntry({ description }));
 }
 
 function listPages(html: string): string[] {
@@ -84,6 +80,10 @@ test('descriptions, the search text and the currency symbol are escaped', () => 
   expect(html).toContain('&#60;script&#62;alert(&#34;x&#34;)&#60;/script&#62;');
 });
 
+test('a description that spells a character reference is kept literal', () => {
+  expect(buildHtml([buildEntry({ description: 'R&amp;D' })])).toContain('>R&#38;amp;D<');
+});
+
 test('every page has the column headings and its page number', () => {
   const pages = listPages(buildHtml(buildEntries(60)));
 
@@ -105,5 +105,5 @@ test('only the last page has the total row', () => {
 });
 
 test('descriptions that wrap reduce the rows on a page', () => {
-  expect(listPages(buildHtml(buildEntries(60, 'W'.repeat(60))))).toHaveLength(7);
+  expect(listPages(buildHtml(buildEntries(60, { description: 'W'.repeat(60) })))).toHaveLength(7);
 });

@@ -16,13 +16,12 @@ import {
   readBackupData,
 } from '@/test/support/backup-builders';
 import { buildEntry } from '@/test/support/builders';
+import { SEED } from '@/test/support/property';
 import { createTestRuntime, readEntries, type TestRuntime } from '@/test/support/test-runtime';
 
 import { buildBackupFile } from './backup-actions';
 import { removeEntry } from './entry-actions';
 import { mergeBackup, previewImport, replaceWithBackup } from './import-actions';
-
-const SEED = 20270111;
 
 function buildTextArbitrary(maxLength: number): fc.Arbitrary<string> {
   const unit = fc.oneof(

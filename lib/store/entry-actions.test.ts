@@ -1,6 +1,6 @@
 import type { Entry } from '@/lib/entries/entry';
 import type { EntryDraft } from '@/lib/entries/entry-draft';
-import { buildDraft, buildEntry } from '@/test/support/builders';
+import { buildDraft, buildEntries } from '@/test/support/builders';
 import {
   createTestRuntime,
   readEntries,
@@ -59,9 +59,17 @@ describe('createEntries', () => {
     );
   });
 
+  test('accepts a series that reaches exactly 50,000 entries', async () => {
+    const runtime = await createTestRuntime({ entries: buildEntries(49_997) });
+
+    await createEntries(runtime, INSTALLMENTS);
+
+    expect(await readSeries(runtime)).toHaveLength(1);
+  });
+
   test('refuses a whole series that would exceed 50,000 entries', async () => {
     const runtime = await createTestRuntime({
-      entries: Array.from({ length: 49_998 }, () => buildEntry()),
+      entries: buildEntries(49_998),
     });
 
     await expect(createEntries(runtime, INSTALLMENTS)).rejects.toThrow(EntryLimitError);
@@ -71,7 +79,7 @@ describe('createEntries', () => {
 });
 
 describe('updateEntry', () => {
-  test('with "following" leaves earlier entries alone', async () => {
+  test('with "following" leaves earlier entries unchanged', async () => {
     const { runtime, getId } = await createSeries(PARTLY_PAID);
 
     await updateEntry(runtime, getId(3), { amountCents: 95000 }, 'following');
@@ -116,6 +124,14 @@ describe('updateEntry', () => {
       '2027-01-31',
       '2027-02-28',
     ]);
+  });
+
+  test('moves the edited entry when it is paid', async () => {
+    const { runtime, getId } = await createSeries(PARTLY_PAID);
+
+    await updateEntry(runtime, getId(1), { dueDate: '2026-11-25' });
+
+    expect((await readField(runtime, 'dueDate'))[0]).toBe('2026-11-25');
   });
 
   test('moves entries by the interval of their series', async () => {

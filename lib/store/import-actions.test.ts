@@ -1,13 +1,12 @@
 import { getBackupStatus } from '@/lib/storage/backup-repository';
 import {
   buildBackup,
-  buildEntries,
   buildLoanEntry,
   buildLoanSeries,
   DEFAULT_SETTINGS,
   readBackupData,
 } from '@/test/support/backup-builders';
-import { buildDraft, buildEntry } from '@/test/support/builders';
+import { buildDraft, buildEntries, buildEntry } from '@/test/support/builders';
 import {
   createTestRuntime,
   readEntries,

@@ -1,13 +1,14 @@
 import { addCalendarDays } from '@/lib/dates/calendar-date';
 import { listPendingLinks } from '@/lib/storage/reminder-repository';
 import type { ExecutedStatement } from '@/test/fakes/fake-sqlite-driver';
-import { buildDraft, buildEntry } from '@/test/support/builders';
+import { buildDraft, buildEntries, buildEntry } from '@/test/support/builders';
 import { createSyncRuntime, relaunchSync, triggerSync } from '@/test/support/reminder-sync';
 import {
   listDeliveredReminders,
   listPendingReminders,
   waitForSync,
 } from '@/test/support/reminders';
+import { listPlanSteps } from '@/test/support/statements';
 import type { TestRuntime } from '@/test/support/test-runtime';
 
 import { createEntries, removeEntry, updateEntry } from './entry-actions';
@@ -104,7 +105,7 @@ test('a new reminder that is one second away is not scheduled', async () => {
 });
 
 test('replaces a full plan without passing the platform limit', async () => {
-  const entries = Array.from({ length: 30 }, () => buildEntry({ dueDate: '2027-06-10' }));
+  const entries = buildEntries(30, { dueDate: '2027-06-10' });
   const runtime = await createSyncRuntime({ entries });
 
   for (let index = 0; index < 30; index++) {
@@ -178,16 +179,12 @@ describe('with 50,000 entries from 2022 to 2031, half of them open', () => {
     const runtime = await createLargeRuntime();
     await updateSettings(runtime, { notifyTime: '08:00' });
 
-    const scans = new Set<string>();
-    for (const { statement, parameters } of await recordSyncStatements(runtime)) {
-      const steps = await runtime.database.read((sql) =>
-        sql.queryRows<{ detail: string }>(`EXPLAIN QUERY PLAN ${statement}`, parameters),
-      );
-      steps
-        .filter(({ detail }) => /^SCAN (entries|reminder_links)/.test(detail))
-        .forEach(({ detail }) => scans.add(detail.replace('COVERING ', '')));
-    }
+    const statements = await recordSyncStatements(runtime);
 
-    expect([...scans]).toEqual(['SCAN reminder_links USING INDEX pending_reminder_links']);
+    const steps = await runtime.database.read((sql) => listPlanSteps(sql, statements));
+    const scans = steps
+      .filter((step) => /^SCAN (entries|reminder_links)/.test(step))
+      .map((step) => step.replace('COVERING ', ''));
+    expect([...new Set(scans)]).toEqual(['SCAN reminder_links USING INDEX pending_reminder_links']);
   });
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeFiles } from '@/test/fakes/fake-files';
 import { readBackupData } from '@/test/support/backup-builders';
@@ -9,9 +9,9 @@ import {
   pressButton,
   pressByRole,
   pressByTestId,
+  pressTwice,
   renderApp,
   restartApp,
-  waitForIdle,
 } from '@/test/support/render-app';
 import { HOUSEHOLD } from '@/test/support/test-runtime';
 
@@ -79,11 +79,8 @@ describe('Create backup', () => {
   test('opens one share sheet on a double tap', async () => {
     const { services } = await renderBackupScreen();
     const shareFile = jest.spyOn(services.files, 'shareFile');
-    const button = screen.getByRole('button', { name: 'Create backup' });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await waitForIdle();
+    await pressTwice(screen.getByRole('button', { name: 'Create backup' }));
 
     expect(shareFile).toHaveBeenCalledTimes(1);
   });

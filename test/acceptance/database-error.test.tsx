@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '@/test/fakes/create-fake-services';
-import type { FakeSqliteDriver } from '@/test/fakes/fake-sqlite-driver';
 import householdFile from '@/test/fixtures/backup-v1-household.json';
 import { pickBackupFile, renderBackupScreen } from '@/test/support/backup-screen';
 import { mountApp, pressButton, pressByTestId, renderApp } from '@/test/support/render-app';
+import { failStatements, restoreStatements } from '@/test/support/statements';
 import { createTestRuntime, HOUSEHOLD } from '@/test/support/test-runtime';
 
 const DAMAGED_TITLE = 'Your data could not be opened';
@@ -28,14 +28,6 @@ function renderDamagedApp(options?: { isUnlocked: boolean }) {
 function expectUntouchedFile({ sqlite }: FakeServices, expectedFile: Uint8Array) {
   expect(sqlite.quarantinedFiles).toHaveLength(0);
   expect(sqlite.exportFile()).toEqual(expectedFile);
-}
-
-function failStatements(sqlite: FakeSqliteDriver, message: string, pattern = /./) {
-  sqlite.beforeStatement = (statement) => {
-    if (pattern.test(statement)) {
-      throw new Error(message);
-    }
-  };
 }
 
 describe('a damaged database', () => {
@@ -98,7 +90,7 @@ describe('a damaged database', () => {
     expectUntouchedFile(services, initialFile);
   });
 
-  test('is kept aside by a confirmed import, which opens Month', async () => {
+  test('is renamed by a confirmed import, which opens Month', async () => {
     const { services, initialFile } = await renderDamagedApp();
     await pickBackupFile(services, HOUSEHOLD_TEXT);
 
@@ -111,9 +103,9 @@ describe('a damaged database', () => {
   test('is recovered by a second import after the first one fails', async () => {
     const { services, initialFile } = await renderDamagedApp();
     await pickBackupFile(services, HOUSEHOLD_TEXT);
-    failStatements(services.sqlite, 'database or disk is full', /INSERT INTO entries/);
+    failStatements(services, 'database or disk is full', /INSERT INTO entries/);
     await pressByTestId('confirm-import');
-    services.sqlite.beforeStatement = undefined;
+    restoreStatements(services);
 
     await pressButton('OK');
     await pressByTestId('confirm-import');
@@ -124,7 +116,7 @@ describe('a damaged database', () => {
 
   test('shows the error screen when a later query finds the damage', async () => {
     const { services } = await renderApp(HOUSEHOLD);
-    failStatements(services.sqlite, 'database disk image is malformed');
+    failStatements(services, 'database disk image is malformed');
 
     await pressByTestId('next-month');
 
@@ -133,7 +125,7 @@ describe('a damaged database', () => {
 
   test('shows the error screen, and no dialog over it, when a backup finds the damage', async () => {
     const { services } = await renderBackupScreen(HOUSEHOLD);
-    failStatements(services.sqlite, 'database disk image is malformed');
+    failStatements(services, 'database disk image is malformed');
 
     await pressButton('Create backup');
 
@@ -155,9 +147,9 @@ test('a file that is no database shows the error screen', async () => {
 test('Try again opens Month after a temporary failure', async () => {
   const { services } = await renderApp({
     ...HOUSEHOLD,
-    configure: ({ sqlite }) => failStatements(sqlite, 'disk I/O error'),
+    configure: (fakes) => failStatements(fakes, 'disk I/O error'),
   });
-  services.sqlite.beforeStatement = undefined;
+  restoreStatements(services);
 
   await pressButton('Try again');
 

@@ -13,6 +13,7 @@ import {
   pressByTestId,
   renderApp,
 } from '@/test/support/render-app';
+import { failStatements } from '@/test/support/statements';
 import { HOUSEHOLD, readEntries } from '@/test/support/test-runtime';
 
 // Jest has no layout. The swipeable measures its left action, left wrapper and right action in turn.
@@ -66,6 +67,14 @@ test('acceptance check 4: marking paid turns the dot grey', async () => {
   expect(listDayDots('2027-01-12')).toEqual(['paid']);
 });
 
+test('marking paid plays a haptic', async () => {
+  const { services } = await openDayWithEntry();
+
+  await pressByRole('checkbox', 'Mark Rent as paid');
+
+  expect(services.systemUi.hapticCount).toBe(1);
+});
+
 test('a swipe marks an entry as paid today', async () => {
   const app = await openDayWithEntry();
 
@@ -102,9 +111,7 @@ test('Undo after reopening restores the earlier paid date', async () => {
 
 test('a failure to mark paid is shown', async () => {
   const { services } = await openDayWithEntry();
-  services.sqlite.beforeStatement = () => {
-    throw new Error('database or disk is full');
-  };
+  failStatements(services, 'database or disk is full');
 
   await pressByRole('checkbox', 'Mark Rent as paid');
 
@@ -118,4 +125,12 @@ test('an empty day offers to add an entry on that day', async () => {
   await pressButton('Add an entry');
 
   expect(screen.getByLabelText('Due date')).toHaveDisplayValue('01/20/2027');
+});
+
+test('"+" prefills the date of the Day list', async () => {
+  await openDayWithEntry();
+
+  await pressButton('Add entry');
+
+  expect(screen.getByLabelText('Due date')).toHaveDisplayValue('01/12/2027');
 });

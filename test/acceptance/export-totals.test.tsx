@@ -6,15 +6,15 @@ import { addCalendarDays } from '@/lib/dates/calendar-date';
 import { formatDateInput } from '@/lib/dates/date-input';
 import { MAX_AMOUNT_CENTS } from '@/lib/money/cents';
 import { buildEntry } from '@/test/support/builders';
+import { SEED } from '@/test/support/property';
 import { fillField, pressButton } from '@/test/support/render-app';
 import { fillPeriod, openSearch, SEARCH_TEXT_LABEL, selectFilter } from '@/test/support/search';
 
 type CsvRow = Record<'type' | 'status' | 'amount', string>;
 
-const SEED = 20270111;
 const RUN_COUNT = 12;
 
-function generateDate(minOffset: number, maxOffset: number) {
+function buildDateArbitrary(minOffset: number, maxOffset: number) {
   return fc
     .integer({ min: minOffset, max: maxOffset })
     .map((offset) => addCalendarDays('2027-01-11', offset));
@@ -29,15 +29,15 @@ const entryArbitrary = fc
       maxLength: 12,
     }),
     amountCents: fc.integer({ min: 1, max: MAX_AMOUNT_CENTS }),
-    dueDate: generateDate(-30, 30),
-    paidDate: fc.option(generateDate(-30, 0), { freq: 2 }),
+    dueDate: buildDateArbitrary(-30, 30),
+    paidDate: fc.option(buildDateArbitrary(-30, 0), { freq: 2 }),
   })
   .map((fields) => buildEntry(fields));
 
 const searchArbitrary = fc.record({
   entries: fc.array(entryArbitrary, { minLength: 80, maxLength: 120 }),
-  from: generateDate(-35, -15),
-  to: generateDate(0, 35),
+  from: buildDateArbitrary(-35, -15),
+  to: buildDateArbitrary(0, 35),
   type: fc.constantFrom('All', 'Payable', 'Receivable'),
   status: fc.constantFrom('All', 'Open', 'Paid', 'Overdue'),
   text: fc.constantFrom('', 'a', '"', '%'),

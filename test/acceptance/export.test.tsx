@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '@/test/fakes/create-fake-services';
-import { buildEntry } from '@/test/support/builders';
-import { fillField, pressButton, pressByTestId, waitForIdle } from '@/test/support/render-app';
+import { buildEntries, buildEntry } from '@/test/support/builders';
+import { fillField, pressButton, pressByTestId, pressTwice } from '@/test/support/render-app';
 import { fillPeriod, openSearch, SEARCH_TEXT_LABEL, selectFilter } from '@/test/support/search';
 import { setTimeZone } from '@/test/support/time-zone';
 
@@ -24,10 +24,6 @@ function getButton(name: string) {
 
 function listCsvRows({ files }: FakeServices): string[] | undefined {
   return files.sharedFiles.at(-1)?.text.split('\r\n').slice(1, -1);
-}
-
-function buildEntries(count: number) {
-  return Array.from({ length: count }, () => buildEntry());
 }
 
 test('acceptance check 8: the CSV of a month has its 3 rows, matching the screen', async () => {
@@ -128,9 +124,7 @@ test.each(['12/31/2026', '01/3'])('nothing is exported while To is %s', async (t
 test('a double tap starts one export', async () => {
   const { services } = await openSearch({ entries: ENTRIES });
 
-  fireEvent.press(getButton('Export PDF'));
-  fireEvent.press(getButton('Export PDF'));
-  await waitForIdle();
+  await pressTwice(getButton('Export PDF'));
 
   expect(services.pdfRenderer.renderCount).toBe(1);
 });

@@ -1,17 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { MAX_BACKUP_SIZE_BYTES } from '@/lib/backup/backup';
 import householdFile from '@/test/fixtures/backup-v1-household.json';
-import { buildBackupText, buildEntries, readBackupData } from '@/test/support/backup-builders';
+import { buildBackupText, readBackupData } from '@/test/support/backup-builders';
 import { pickBackupFile, renderBackupScreen, startReplace } from '@/test/support/backup-screen';
-import { buildEntry } from '@/test/support/builders';
+import { buildEntries, buildEntry } from '@/test/support/builders';
+import { returnAfter } from '@/test/support/lifecycle';
 import {
-  advanceTime,
   pressButton,
   pressByTestId,
+  pressTwice,
   renderApp,
   waitForIdle,
 } from '@/test/support/render-app';
+import { failStatements, restoreStatements } from '@/test/support/statements';
 import { HOUSEHOLD, readEntries } from '@/test/support/test-runtime';
 
 const INVALID_BACKUP_MESSAGE = 'This file is not a valid backup.';
@@ -50,7 +51,7 @@ describe('an invalid file', () => {
     const { services } = await renderBackupScreen();
     const readText = jest.spyOn(services.files, 'readText');
 
-    await pickBackupFile(services, buildBackupText(), MAX_BACKUP_SIZE_BYTES + 1);
+    await pickBackupFile(services, buildBackupText(), 100 * 1024 * 1024 + 1);
 
     expect(screen.getByText('It is larger than 100 MB')).toBeOnTheScreen();
     expect(readText).not.toHaveBeenCalled();
@@ -70,11 +71,8 @@ describe('the file picker', () => {
   test('opens once on a double tap', async () => {
     const { services } = await renderBackupScreen();
     const pickFile = jest.spyOn(services.files, 'pickFile');
-    const button = screen.getByRole('button', { name: 'Import backup' });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await waitForIdle();
+    await pressTwice(screen.getByRole('button', { name: 'Import backup' }));
 
     expect(pickFile).toHaveBeenCalledTimes(1);
   });
@@ -84,10 +82,11 @@ describe('the file picker', () => {
 
     await pressButton('Import backup');
 
+    expect(screen.queryByTestId('confirm-dialog')).toBeNull();
     expect(screen.getByRole('button', { name: 'Create backup' })).toBeEnabled();
   });
 
-  test('reports its own failure without blaming the file', async () => {
+  test('reports its own failure, not an invalid file', async () => {
     const { services } = await renderBackupScreen();
     services.files.failingOperations.add('pickFile');
 
@@ -141,10 +140,7 @@ describe('the preview', () => {
   test('survives the Lock gate', async () => {
     const { services } = await renderPreview();
     services.authenticator.outcome = 'cancel';
-    act(() => services.lifecycle.setStatus('background'));
-    await advanceTime(31_000);
-    act(() => services.lifecycle.setStatus('active'));
-    await waitForIdle();
+    await returnAfter(services, 30_000);
     expect(screen.queryByTestId('confirm-import')).toBeNull();
 
     services.authenticator.outcome = 'success';
@@ -186,12 +182,10 @@ describe('the import', () => {
 
   test('can be retried after a failure', async () => {
     const app = await renderPreview();
-    app.services.sqlite.beforeStatement = () => {
-      throw new Error('database or disk is full');
-    };
+    failStatements(app.services, 'database or disk is full');
     await pressByTestId('confirm-import');
     expect(screen.getByText('The backup could not be imported')).toBeOnTheScreen();
-    app.services.sqlite.beforeStatement = undefined;
+    restoreStatements(app.services);
 
     await pressButton('OK');
     await pressByTestId('confirm-import');

@@ -1,16 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { DeviceLocale } from '@/lib/i18n/locale';
 import type { FakeServices } from '@/test/fakes/create-fake-services';
 import { buildEntry } from '@/test/support/builders';
-import { renderApp, waitForIdle } from '@/test/support/render-app';
+import { leaveApp, returnToApp } from '@/test/support/lifecycle';
+import { renderApp } from '@/test/support/render-app';
 import { getRowValue, renderSettings } from '@/test/support/settings-screen';
 
 async function changeLocaleInBackground(services: FakeServices, changes: Partial<DeviceLocale>) {
-  act(() => services.lifecycle.setStatus('background'));
+  await leaveApp(services, 0);
   services.locale = { ...services.locale, ...changes };
-  act(() => services.lifecycle.setStatus('active'));
-  await waitForIdle();
+  await returnToApp(services);
 }
 
 test.each([

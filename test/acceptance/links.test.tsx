@@ -4,13 +4,9 @@ import type { Entry } from '@/lib/entries/entry';
 import type { NotificationResponse } from '@/lib/services';
 import type { FakeServices } from '@/test/fakes/create-fake-services';
 import { buildEntry } from '@/test/support/builders';
-import {
-  HIDDEN,
-  leaveApp,
-  resolvePrompt,
-  returnAfter,
-  returnToApp,
-} from '@/test/support/lock-gate';
+import { renderNewEntry } from '@/test/support/entry-form';
+import { leaveApp, returnAfter, returnToApp } from '@/test/support/lifecycle';
+import { HIDDEN, resolvePrompt } from '@/test/support/lock-gate';
 import {
   fillField,
   pressButton,
@@ -38,13 +34,6 @@ async function openUrl({ links }: FakeServices, url: string) {
 
 async function readPaidDates(app: Parameters<typeof readEntries>[0]) {
   return (await readEntries(app)).map(({ paidDate }) => paidDate);
-}
-
-async function renderHalfFilledForm() {
-  const app = await renderApp();
-  await pressByTestId('add-entry');
-  await fillField('Description', 'Water');
-  return app;
 }
 
 describe.each<[string, (services: FakeServices) => void]>([
@@ -106,7 +95,7 @@ test('a day link replaces the date of an open Day list', async () => {
 });
 
 test('a day link opens above a half-filled form and keeps its input', async () => {
-  const { services } = await renderHalfFilledForm();
+  const { services } = await renderNewEntry({ Description: 'Water' });
 
   await openUrl(services, DAY_URL);
   await pressButton('Back');
@@ -115,7 +104,7 @@ test('a day link opens above a half-filled form and keeps its input', async () =
 });
 
 test('a day link cancels an open dialog', async () => {
-  const { services } = await renderHalfFilledForm();
+  const { services } = await renderNewEntry({ Description: 'Water' });
   await pressButton('Close');
 
   await openUrl(services, DAY_URL);
@@ -148,7 +137,7 @@ describe('a malformed link', () => {
   });
 
   test('leaves a half-filled form open', async () => {
-    const { services } = await renderHalfFilledForm();
+    const { services } = await renderNewEntry({ Description: 'Water' });
 
     await openUrl(services, 'duedot://day/tomorrow');
 
@@ -192,6 +181,19 @@ describe('"Mark as paid" on a reminder', () => {
 
     expect(await readEntries(app)).toEqual([paidRent]);
     expect(screen.getByText('Rent is already paid')).toBeOnTheScreen();
+  });
+
+  test('is not undone by saving a form that was already open', async () => {
+    const app = await renderApp({ entries: [RENT] });
+    await pressButton(/^Rent,/);
+    await fillField('Note', 'Flat 2');
+    await act(async () => tapReminder(app.services, 'mark-paid'));
+    await waitForIdle();
+    await pressButton('Back');
+
+    await pressByTestId('save-entry');
+
+    expect(await readEntries(app)).toMatchObject([{ note: 'Flat 2', paidDate: '2027-01-11' }]);
   });
 
   test('says when the entry has been deleted', async () => {

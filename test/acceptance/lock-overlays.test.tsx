@@ -4,7 +4,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import type { PickedFile } from '@/lib/services';
 import householdBackup from '@/test/fixtures/backup-v1-household.json';
 import { buildEntry } from '@/test/support/builders';
-import { HIDDEN, returnAfter } from '@/test/support/lock-gate';
+import { returnAfter } from '@/test/support/lifecycle';
+import { HIDDEN } from '@/test/support/lock-gate';
 import {
   advanceTime,
   pressButton,

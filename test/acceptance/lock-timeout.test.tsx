@@ -3,16 +3,8 @@ import { Profiler } from 'react';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import { App } from '@/app/app';
-import {
-  HIDDEN,
-  isContentExposed,
-  leaveApp,
-  renderGate,
-  resolvePrompt,
-  returnAfter,
-  returnToApp,
-  setLifecycleStatus,
-} from '@/test/support/lock-gate';
+import { leaveApp, returnAfter, returnToApp, setLifecycleStatus } from '@/test/support/lifecycle';
+import { HIDDEN, isContentExposed, renderGate, resolvePrompt } from '@/test/support/lock-gate';
 import {
   advanceTime,
   fillField,

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { findSettings } from '@/lib/storage/settings-repository';
-import {
-  HIDDEN,
-  isContentExposed,
-  renderGate,
-  resolvePrompt,
-  returnAfter,
-  returnToApp,
-} from '@/test/support/lock-gate';
+import { returnAfter, returnToApp } from '@/test/support/lifecycle';
+import { HIDDEN, isContentExposed, renderGate, resolvePrompt } from '@/test/support/lock-gate';
 import {
   advanceTime,
   listDayDots,
@@ -16,6 +10,7 @@ import {
   renderApp,
   restartApp,
 } from '@/test/support/render-app';
+import { failStatements } from '@/test/support/statements';
 
 const NO_LOCK_NOTICE = 'Duedot stays unprotected until you set a screen lock on this phone.';
 
@@ -92,11 +87,9 @@ describe('on a cold start', () => {
 
   test('the gate also covers the error screen of a damaged database', async () => {
     const { services } = await renderApp({
-      configure: ({ sqlite, authenticator }) => {
-        authenticator.outcome = 'pending';
-        sqlite.beforeStatement = () => {
-          throw new Error('file is not a database');
-        };
+      configure: (fakes) => {
+        fakes.authenticator.outcome = 'pending';
+        failStatements(fakes, 'file is not a database');
       },
     });
     expect(screen.queryByRole('heading')).toBeNull();
@@ -136,30 +129,9 @@ describe('lastUnlockAt', () => {
 
   test('does not block the unlock when its write fails', async () => {
     const { services } = await renderGate({ outcome: 'pending' });
-    services.sqlite.beforeStatement = () => {
-      throw new Error('database or disk is full');
-    };
+    failStatements(services, 'database or disk is full');
 
     await resolvePrompt(services, true);
-
-    expect(isContentExposed()).toBe(true);
-  });
-});
-
-describe('temporary files', () => {
-  test('are deleted at the next launch', async () => {
-    const { services } = await renderGate();
-    await services.files.writeTemporaryFile('report.csv', 'Rent');
-
-    await restartApp(services);
-
-    expect(services.files.temporaryFiles.size).toBe(0);
-  });
-
-  test('do not block the launch when their deletion fails', async () => {
-    await renderApp({
-      configure: ({ files }) => files.failingOperations.add('deleteTemporaryFiles'),
-    });
 
     expect(isContentExposed()).toBe(true);
   });

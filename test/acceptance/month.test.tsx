@@ -1,8 +1,9 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildDraft, buildEntry } from '@/test/support/builders';
+import { buildDraft, buildEntries, buildEntry } from '@/test/support/builders';
 import { swipeHorizontally } from '@/test/support/gestures';
+import { leaveApp, returnToApp } from '@/test/support/lifecycle';
 import {
   advanceTime,
   listDayDots,
@@ -10,8 +11,8 @@ import {
   pressButton,
   pressByTestId,
   renderApp,
-  waitForIdle,
 } from '@/test/support/render-app';
+import { failStatements, restoreStatements } from '@/test/support/statements';
 import { HOUSEHOLD } from '@/test/support/test-runtime';
 import { setTimeZone } from '@/test/support/time-zone';
 
@@ -25,63 +26,19 @@ function listGridDates(): string[] {
     .map((cell) => cell.props.testID.replace('day-cell-', ''));
 }
 
-describe('totals', () => {
-  test('shows the figures of the sample household', async () => {
-    await renderApp(HOUSEHOLD);
-
-    const expected = {
-      'total-forecast-net': '+$1,474.37',
-      'total-open-net': '+$298.37',
-      'total-open-payable': '$2,481.63',
-      'total-open-receivable': '$2,780.00',
-      'total-paid': '$1,274.00',
-      'total-received': '$2,450.00',
-    };
-    for (const [testId, text] of Object.entries(expected)) {
-      expect(screen.getByTestId(testId)).toHaveTextContent(text);
-    }
-  });
-
-  test('shows the cash that the sample household needs', async () => {
-    await renderApp(HOUSEHOLD);
-
-    expect(screen.getByText('Keep $1,501.64 on hand for bills through Jan 18')).toBeOnTheScreen();
-  });
-
-  test('does not count on an overdue receivable for the cash needed', async () => {
-    await renderApp({
-      entries: [
-        buildEntry({ type: 'receivable', dueDate: '2027-01-05' }),
-        buildEntry({ amountCents: 500 }),
-      ],
-    });
-
-    expect(screen.getByTestId('required-balance')).toHaveTextContent('$5.00');
-  });
-
-  test('hides the cash needed for a past month', async () => {
-    await renderApp(HOUSEHOLD);
-
-    await pressByTestId('previous-month');
-
-    expect(screen.queryByTestId('required-balance')).toBeNull();
-  });
-
-  test('marks a day of an adjacent month without counting it', async () => {
-    await renderApp({
-      entries: [buildEntry({ amountCents: 500 }), buildEntry({ dueDate: '2027-02-01' })],
-    });
-
-    expect(listDayDots('2027-02-01')).toEqual(['payable']);
-    expect(screen.getByTestId('total-open-payable')).toHaveTextContent('$5.00');
-  });
-});
-
 describe('markers', () => {
   test('draws one dot of each kind in fixed order', async () => {
     await renderApp(HOUSEHOLD);
 
     expect(listDayDots('2027-01-12')).toEqual(['payable', 'receivable', 'paid']);
+  });
+
+  test('dims the dots of an adjacent month', async () => {
+    await renderApp({ entries: [buildEntry({ dueDate: '2027-02-01' })] });
+
+    expect(
+      within(screen.getByTestId('day-cell-2027-02-01')).getByTestId('dot-payable').parent?.parent,
+    ).toHaveStyle({ opacity: 0.4 });
   });
 
   test('shows the open net of a day', async () => {
@@ -145,11 +102,10 @@ describe('navigation', () => {
 
   test('follows the month-end rollover on foreground', async () => {
     const { services } = await renderApp({ now: '2027-01-31T22:00' });
-    act(() => services.lifecycle.setStatus('background'));
+    await leaveApp(services, 0);
     jest.setSystemTime(new Date('2027-02-01T08:00'));
 
-    act(() => services.lifecycle.setStatus('active'));
-    await waitForIdle();
+    await returnToApp(services);
 
     expect(listGridDates()[0]).toBe('2027-01-31');
   });
@@ -194,6 +150,13 @@ describe('list', () => {
     expect(screen.getByRole('button', { name: 'See all open entries' })).toBeOnTheScreen();
   });
 
+  test('Up next has no link when its ten rows are all the open entries', async () => {
+    await renderApp({ entries: buildEntries(10) });
+
+    expect(listRowLabels()).toHaveLength(10);
+    expect(screen.queryByRole('button', { name: 'See all open entries' })).toBeNull();
+  });
+
   test('another month lists its own entries', async () => {
     await renderApp(HOUSEHOLD);
 
@@ -208,7 +171,7 @@ describe('list', () => {
 });
 
 describe('states', () => {
-  test('an empty database invites the first bill', async () => {
+  test('an empty database shows the first-run message', async () => {
     await renderApp();
 
     expect(screen.getByText('No bills yet, tap + to add one.')).toBeOnTheScreen();
@@ -222,11 +185,9 @@ describe('states', () => {
 
   test('a failed query can be retried', async () => {
     const { services } = await renderApp(HOUSEHOLD);
-    services.sqlite.beforeStatement = () => {
-      throw new Error('disk I/O error');
-    };
+    failStatements(services, 'disk I/O error');
     await pressByTestId('next-month');
-    services.sqlite.beforeStatement = undefined;
+    restoreStatements(services);
 
     await pressButton('Try again');
 

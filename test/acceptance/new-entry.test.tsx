@@ -1,36 +1,25 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntry } from '@/test/support/builders';
+import { renderNewEntry } from '@/test/support/entry-form';
 import {
-  fillField,
+  blurField,
   listDayDots,
-  listRowLabels,
   pressButton,
   pressByRole,
   pressByTestId,
+  pressTwice,
   renderApp,
   restartApp,
   waitForIdle,
 } from '@/test/support/render-app';
-import { readEntries, type TestOptions } from '@/test/support/test-runtime';
+import { failStatements } from '@/test/support/statements';
+import { readEntries } from '@/test/support/test-runtime';
 import { setTimeZone } from '@/test/support/time-zone';
-
-async function startEntry(fields: Record<string, string> = {}, options: TestOptions = {}) {
-  const app = await renderApp(options);
-  await pressByTestId('add-entry');
-  for (const [label, text] of Object.entries({
-    Amount: '1200.00',
-    Description: 'Rent',
-    ...fields,
-  })) {
-    await fillField(label, text);
-  }
-  return app;
-}
 
 describe('saving', () => {
   test('acceptance check 1: the first entry shows a red dot and the total to pay', async () => {
-    await startEntry({ 'Due date': '01/10/2027' }, { now: '2027-01-05T10:00' });
+    await renderNewEntry({ 'Due date': '01/10/2027' }, { now: '2027-01-05T10:00' });
 
     await pressByTestId('save-entry');
 
@@ -38,40 +27,9 @@ describe('saving', () => {
     expect(screen.getByTestId('total-open-payable')).toHaveTextContent('$1,200.00');
   });
 
-  test('acceptance check 2: a total of 100.00 is split over 3 installments', async () => {
-    await startEntry({ Amount: '100.00', Installments: '3' });
-    await pressByRole('radio', 'Total');
-
-    await pressByTestId('save-entry');
-
-    expect(listRowLabels()).toEqual([
-      'Rent, 1/3, −$33.34, Payable, Jan 11, Open',
-      'Rent, 2/3, −$33.33, Payable, Feb 11, Open',
-      'Rent, 3/3, −$33.33, Payable, Mar 11, Open',
-    ]);
-  });
-
-  test.each([
-    [2027, '2027-02-28'],
-    [2028, '2028-02-29'],
-  ])(
-    'acceptance check 3: the installment after January 31, %i falls on %s',
-    async (year, expected) => {
-      await startEntry(
-        { 'Due date': `01/31/${year}`, Installments: '2' },
-        { now: `${year}-01-11T10:00` },
-      );
-
-      await pressByTestId('save-entry');
-      await pressByTestId('next-month');
-
-      expect(listDayDots(expected)).toEqual(['payable']);
-    },
-  );
-
   test('keeps September 1 in the grid, list and form west of UTC', async () => {
     setTimeZone('America/Sao_Paulo');
-    await startEntry({ 'Due date': '09/01/2027' }, { now: '2027-08-31T22:30' });
+    await renderNewEntry({ 'Due date': '09/01/2027' }, { now: '2027-08-31T22:30' });
 
     await pressByTestId('save-entry');
 
@@ -81,7 +39,7 @@ describe('saving', () => {
   });
 
   test('an entry survives a restart', async () => {
-    const { services } = await startEntry();
+    const { services } = await renderNewEntry();
     await pressByTestId('save-entry');
 
     await restartApp(services);
@@ -90,18 +48,36 @@ describe('saving', () => {
   });
 
   test('a double tap on Save creates one entry', async () => {
-    const app = await startEntry();
-    const saveButton = screen.getByTestId('save-entry');
+    const app = await renderNewEntry();
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    await pressTwice(screen.getByTestId('save-entry'));
+
+    expect(await readEntries(app)).toHaveLength(1);
+  });
+
+  test('a submission during the closing transition creates no second entry', async () => {
+    const app = await renderNewEntry();
+    // Jest has no transition and unmounts the form at once, so its handler is kept.
+    const { onSubmitEditing } = screen.getByLabelText('Description').props;
+    await pressByTestId('save-entry');
+
+    await act(async () => onSubmitEditing());
     await waitForIdle();
 
     expect(await readEntries(app)).toHaveLength(1);
   });
 
+  test('a save past 50,000 entries is refused with the limit', async () => {
+    const { database } = await renderNewEntry();
+    await database.write((sql) => sql.runStatement('UPDATE app_state SET entry_count = 50000'));
+
+    await pressByTestId('save-entry');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Duedot holds up to 50,000 entries/);
+  });
+
   test("the description's return key saves", async () => {
-    const app = await startEntry();
+    const app = await renderNewEntry();
 
     fireEvent(screen.getByLabelText('Description'), 'submitEditing');
     await waitForIdle();
@@ -110,10 +86,8 @@ describe('saving', () => {
   });
 
   test('a failed save keeps the form and its input', async () => {
-    const { services } = await startEntry();
-    services.sqlite.beforeStatement = () => {
-      throw new Error('database or disk is full');
-    };
+    const { services } = await renderNewEntry();
+    failStatements(services, 'database or disk is full');
 
     await pressByTestId('save-entry');
 
@@ -132,7 +106,7 @@ describe('fields', () => {
     ['Due date', '02/31/2027', 'Enter a valid date as MM/DD/YYYY'],
     ['Installments', '121', 'Enter a number from 1 to 120'],
   ])('%s "%s" gets its error and keeps the input', async (label, text, expected) => {
-    await startEntry({ [label]: text });
+    await renderNewEntry({ [label]: text });
 
     await pressByTestId('save-entry');
 
@@ -141,17 +115,16 @@ describe('fields', () => {
   });
 
   test('the amount is formatted on blur, not while typing', async () => {
-    await startEntry({ Amount: '1200' });
+    await renderNewEntry({ Amount: '1200' });
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1200');
 
-    fireEvent(screen.getByLabelText('Amount'), 'blur');
-    await waitForIdle();
+    await blurField('Amount');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,200.00');
   });
 
   test('typed digits are read in the date order of the region', async () => {
-    const app = await startEntry({ 'Due date': '03022027' }, { locale: { dateOrder: 'DMY' } });
+    const app = await renderNewEntry({ 'Due date': '03022027' }, { locale: { dateOrder: 'DMY' } });
 
     await pressByTestId('save-entry');
 
@@ -159,7 +132,7 @@ describe('fields', () => {
   });
 
   test('the picker sets the due date', async () => {
-    await startEntry();
+    await renderNewEntry();
     await pressButton('Choose on a calendar: Due date');
     await pressButton('Next month');
 
@@ -181,7 +154,7 @@ describe('fields', () => {
     const entries = [
       buildEntry({ description: 'Salary', type: 'receivable', amountCents: 245000 }),
     ];
-    await startEntry({ Amount: '', Description: 'sa' }, { entries });
+    await renderNewEntry({ Amount: '', Description: 'sa' }, { entries });
 
     await pressButton('Use Salary');
 
@@ -190,7 +163,7 @@ describe('fields', () => {
   });
 
   test('a suggestion keeps a typed amount', async () => {
-    await startEntry({ Amount: '99', Description: 're' }, { entries: [buildEntry()] });
+    await renderNewEntry({ Amount: '99', Description: 're' }, { entries: [buildEntry()] });
 
     await pressButton('Use Rent');
 
@@ -198,71 +171,8 @@ describe('fields', () => {
   });
 });
 
-describe('series', () => {
-  test('the amount toggle appears with a second installment, on "Per installment"', async () => {
-    await startEntry();
-    expect(screen.queryByRole('radio', { name: 'Per installment' })).toBeNull();
-
-    await pressButton('Increase: Installments');
-
-    expect(screen.getByRole('radio', { name: 'Per installment' })).toBeChecked();
-  });
-
-  test('previews the dates and amounts', async () => {
-    await startEntry({ Amount: '1000', 'Due date': '01/31/2027', Installments: '3' });
-
-    await pressByRole('radio', 'Total');
-
-    expect(screen.getByTestId('series-preview')).toHaveTextContent(
-      '1/3Jan 31, 2027$333.342/3Feb 28, 2027$333.333/3Mar 31, 2027$333.33',
-    );
-  });
-
-  test('the repeat label and count follow the interval', async () => {
-    await startEntry();
-    await pressByRole('switch', 'Repeat monthly');
-
-    await pressByRole('radio', 'Week');
-
-    expect(screen.getByRole('switch', { name: 'Repeat weekly' })).toBeChecked();
-    expect(screen.getByLabelText('Repeat count')).toHaveDisplayValue('52');
-  });
-
-  test('an edited repeat count stays when the interval changes', async () => {
-    await startEntry();
-    await pressByRole('switch', 'Repeat monthly');
-    await fillField('Repeat count', '7');
-
-    await pressByRole('radio', 'Week');
-
-    expect(screen.getByLabelText('Repeat count')).toHaveDisplayValue('7');
-  });
-
-  test('"Earlier ones are paid" starts off and names the count', async () => {
-    await startEntry({ 'Due date': '11/11/2026', Installments: '4' });
-
-    expect(
-      screen.getByRole('switch', { name: 'Earlier ones are paid', checked: false }),
-    ).toHaveTextContent(/2 were due before today/);
-  });
-
-  test('"Earlier ones are paid" settles the past entries', async () => {
-    const app = await startEntry({ 'Due date': '11/11/2026', Installments: '4' });
-    await pressByRole('switch', /Earlier ones are paid/);
-
-    await pressByTestId('save-entry');
-
-    expect((await readEntries(app)).map((entry) => entry.paidDate)).toEqual([
-      '2026-11-11',
-      '2026-12-11',
-      null,
-      null,
-    ]);
-  });
-});
-
 describe('closing', () => {
-  test('an untouched form closes without a question', async () => {
+  test('an untouched form closes without a confirmation', async () => {
     await renderApp();
     await pressByTestId('add-entry');
 
@@ -272,7 +182,7 @@ describe('closing', () => {
   });
 
   test('"Keep editing" keeps unsaved input', async () => {
-    await startEntry();
+    await renderNewEntry();
     await pressButton('Close');
 
     await pressButton('Keep editing');
@@ -281,7 +191,7 @@ describe('closing', () => {
   });
 
   test('"Discard" closes the form without saving', async () => {
-    await startEntry();
+    await renderNewEntry();
     await pressButton('Close');
 
     await pressButton('Discard');

@@ -1,39 +1,19 @@
-import type { SqlReader } from '@/lib/storage/database';
 import type { FakeServices } from '@/test/fakes/create-fake-services';
 import type { ExecutedStatement } from '@/test/fakes/fake-sqlite-driver';
-import { fillField, pressByRole, pressByTestId, renderApp } from '@/test/support/render-app';
+import { addEntry } from '@/test/support/entry-form';
+import { pressByRole, pressByTestId, renderApp } from '@/test/support/render-app';
+import { listPlanSteps } from '@/test/support/statements';
 import { HOUSEHOLD } from '@/test/support/test-runtime';
 
 /** `final` and `later` are aliases of the entries table. */
 const ENTRIES_SCAN_PATTERN = /^SCAN (entries|final|later)\b/;
-
-async function listEntriesPlanSteps(sql: SqlReader, statements: ExecutedStatement[]) {
-  const steps: string[] = [];
-  for (const { statement, parameters } of statements) {
-    if (/\bentries\b/.test(statement)) {
-      const rows = await sql.queryRows<{ detail: string }>(
-        `EXPLAIN QUERY PLAN ${statement}`,
-        parameters,
-      );
-      steps.push(...rows.map((row) => row.detail));
-    }
-  }
-  return steps;
-}
-
-async function saveEntry() {
-  await pressByTestId('add-entry');
-  await fillField('Amount', '10');
-  await fillField('Description', 'Dentist');
-  await pressByTestId('save-entry');
-}
 
 // The statements include those of the reminder and widget syncs.
 test.each<[string, () => Promise<void>]>([
   ['the start', async () => undefined],
   ['a month switch', () => pressByTestId('next-month')],
   ['opening a day', () => pressByTestId('day-cell-2027-01-12')],
-  ['a save', saveEntry],
+  ['a save', () => addEntry({ Amount: '10', Description: 'Dentist' })],
   ['marking paid', () => pressByRole('checkbox', 'Mark Water as paid')],
 ])('no statement up to and including %s scans the entries', async (_, interact) => {
   const statements: ExecutedStatement[] = [];
@@ -44,7 +24,8 @@ test.each<[string, () => Promise<void>]>([
   const { database } = await renderApp({ ...HOUSEHOLD, configure });
   await interact();
 
-  const steps = await database.read((sql) => listEntriesPlanSteps(sql, [...statements]));
+  const entriesStatements = statements.filter(({ statement }) => /\bentries\b/.test(statement));
+  const steps = await database.read((sql) => listPlanSteps(sql, entriesStatements));
 
   expect(steps).toContainEqual(expect.stringMatching(/^SEARCH entries/));
   expect(steps.filter((step) => ENTRIES_SCAN_PATTERN.test(step))).toEqual([]);

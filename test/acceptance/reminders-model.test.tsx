@@ -4,6 +4,7 @@ import { addCalendarDays, toCalendarDate } from '@/lib/dates/calendar-date';
 import { createEntries, removeEntry, updateEntry } from '@/lib/store/entry-actions';
 import { updateSettings } from '@/lib/store/settings-actions';
 import { buildDraft } from '@/test/support/builders';
+import { SEED } from '@/test/support/property';
 import { ReminderModel, type ModelReminder } from '@/test/support/reminder-model';
 import {
   createSyncRuntime,
@@ -168,6 +169,6 @@ test('the pending reminders equal the model after every step of a random sequenc
         }
       },
     ),
-    { seed: 20270111, numRuns: 40 },
+    { seed: SEED, numRuns: 40 },
   );
 });

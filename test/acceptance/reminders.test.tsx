@@ -1,29 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '@/test/fakes/create-fake-services';
-import { buildEntry } from '@/test/support/builders';
-import { resolvePrompt, returnAfter } from '@/test/support/lock-gate';
+import { buildEntries, buildEntry } from '@/test/support/builders';
+import { addEntry } from '@/test/support/entry-form';
+import { returnAfter } from '@/test/support/lifecycle';
+import { resolvePrompt } from '@/test/support/lock-gate';
 import { listDeliveredReminders, listPendingReminders } from '@/test/support/reminders';
 import {
   advanceTime,
-  fillField,
   listDayDots,
   pressButton,
   pressByRole,
-  pressByTestId,
   renderApp,
   restartApp,
 } from '@/test/support/render-app';
 
 const BANNER_TEXT = 'Reminders are off';
 const RENT = buildEntry({ dueDate: '2027-01-20' });
-
-async function addEntryDueToday() {
-  await pressByTestId('add-entry');
-  await fillField('Amount', '1200');
-  await fillField('Description', 'Rent');
-  await pressByTestId('save-entry');
-}
 
 function markRentPaid() {
   return pressByRole('checkbox', 'Mark Rent as paid');
@@ -52,7 +45,7 @@ test('acceptance check 6: a reminder with sound arrives at notifyTime, a minute 
     settings: { notifyTime: '09:42', leadDays: [0], soundOn: true },
   });
 
-  await addEntryDueToday();
+  await addEntry();
   await advanceTime(60_000);
 
   expect(await listDeliveredReminders(services)).toEqual(['01-11 09:42 Rent is due today']);
@@ -87,6 +80,18 @@ test('a change of language translates the reminders and their action button', as
   expect(services.notifier.labels?.markPaidAction.payable).toBe('Marcar como pago');
 });
 
+test('the plan returns to 60 reminders at midnight while the app stays open', async () => {
+  const { services } = await renderApp({
+    now: '2027-01-11T23:58',
+    settings: { notifyTime: '23:59', leadDays: [0] },
+    entries: [buildEntry({ dueDate: '2027-01-11' }), ...buildEntries(40)],
+  });
+
+  await advanceTime(121_000);
+
+  expect(await listPendingReminders(services)).toHaveLength(60);
+});
+
 describe('notification permission', () => {
   test('is not requested, and no banner shows, without an open entry', async () => {
     const { services } = await renderApp({
@@ -101,7 +106,7 @@ describe('notification permission', () => {
   test('is requested when the first open entry is saved', async () => {
     const { services } = await renderApp({ configure: makePermissionRequestable });
 
-    await addEntryDueToday();
+    await addEntry();
 
     expect(services.notifier.permissionRequestCount).toBe(1);
     expect(await listPendingReminders(services)).toEqual(['01-12 09:00 Rent is overdue']);
@@ -176,7 +181,7 @@ describe('the "Reminders are off" banner', () => {
     expect(screen.getByText(/allow notifications for Duedot/)).toBeOnTheScreen();
   });
 
-  test('goes away on a return with permission granted', async () => {
+  test('is hidden on a return with permission granted', async () => {
     const { services } = await renderDeniedApp();
 
     services.notifier.permissionStatus = 'granted';
@@ -198,7 +203,7 @@ describe('a scheduling failure', () => {
   test('keeps the entry and shows the banner', async () => {
     await renderFailingApp([]);
 
-    await addEntryDueToday();
+    await addEntry();
 
     expect(listDayDots('2027-01-11')).toEqual(['payable']);
     expect(screen.getByText(BANNER_TEXT)).toBeVisible();

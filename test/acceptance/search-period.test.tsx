@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry } from '@/test/support/builders';
-import { advanceTime, fillField, pressButton, pressByRole } from '@/test/support/render-app';
 import {
+  advanceTime,
   blurField,
+  fillField,
+  pressButton,
+  pressByRole,
+} from '@/test/support/render-app';
+import {
   fillPeriod,
   getPeriodTexts,
   listResultDescriptions,

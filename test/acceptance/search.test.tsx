@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildEntry } from '@/test/support/builders';
+import { buildEntries, buildEntry } from '@/test/support/builders';
 import {
   fillField,
   pressButton,
@@ -11,13 +11,12 @@ import {
 } from '@/test/support/render-app';
 import {
   fillPeriod,
-  getFilterOption,
-  getPeriodTexts,
   listResultDescriptions,
   openSearch,
   SEARCH_TEXT_LABEL,
   selectFilter,
 } from '@/test/support/search';
+import { failStatements, restoreStatements } from '@/test/support/statements';
 
 const ENTRIES = [
   buildEntry({ description: 'Água', amountCents: 4620, dueDate: '2027-01-10' }),
@@ -70,8 +69,8 @@ describe('results', () => {
   test.each([
     [1, '1 entry'],
     [1200, '1,200 entries'],
-  ])('a match count of %i reads "%s"', async (length, expectedHeading) => {
-    await openSearch({ entries: Array.from({ length }, () => buildEntry()) });
+  ])('a match count of %i reads "%s"', async (entryCount, expectedHeading) => {
+    await openSearch({ entries: buildEntries(entryCount) });
 
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
@@ -110,7 +109,7 @@ describe('results', () => {
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Tutoring');
   });
 
-  test('a period without entries says so', async () => {
+  test('a period without entries shows its empty state', async () => {
     await openSearch();
 
     expect(screen.getByText('Nothing is due in this period')).toBeOnTheScreen();
@@ -118,11 +117,9 @@ describe('results', () => {
 
   test('a failed query can be retried', async () => {
     const { services } = await renderApp({ entries: [buildEntry()] });
-    services.sqlite.beforeStatement = () => {
-      throw new Error('disk I/O error');
-    };
+    failStatements(services, 'disk I/O error');
     await pressByTestId('tab-search');
-    services.sqlite.beforeStatement = undefined;
+    restoreStatements(services);
 
     await pressButton('Try again');
 
@@ -131,7 +128,7 @@ describe('results', () => {
 
   test('rows are read in pages as the end of the list is reached', async () => {
     const { services } = await renderApp({
-      entries: Array.from({ length: 120 }, () => buildEntry()),
+      entries: buildEntries(120),
     });
     const rowCounts: number[] = [];
     services.sqlite.afterStatement = ({ statement, rowCount }) => {
@@ -179,6 +176,17 @@ describe('filters', () => {
     expect(listResultDescriptions()).toEqual([expectedDescription]);
   });
 
+  test('a renamed entry is found by its new description', async () => {
+    await openSearch({ entries: ENTRIES });
+    await pressButton(/^Tutoring/);
+    await fillField('Description', 'Lessons');
+    await pressByTestId('save-entry');
+
+    await fillField(SEARCH_TEXT_LABEL, 'lessons');
+
+    expect(listResultDescriptions()).toEqual(['Lessons']);
+  });
+
   test('the clear button empties the search text', async () => {
     await openSearch({ entries: ENTRIES });
     await fillField(SEARCH_TEXT_LABEL, 'gym');
@@ -208,56 +216,5 @@ describe('filters', () => {
     await pressByTestId('tab-search');
 
     expect(listResultDescriptions()).toEqual(['Gym']);
-  });
-});
-
-describe('links from Month', () => {
-  const entries = [...ENTRIES, buildEntry({ description: 'Tax', dueDate: '2026-11-15' })];
-
-  test('acceptance check 5: the overdue link lists the overdue entries of every month', async () => {
-    await renderApp({ entries });
-
-    await pressByRole('link', '2 overdue');
-
-    expect(getPeriodTexts()).toEqual(['11/15/2026', '01/11/2027']);
-    expect(getFilterOption('Status', 'Overdue')).toBeChecked();
-    expect(listResultDescriptions()).toEqual(['Tax', 'Água']);
-  });
-
-  test('following the same link again resets the other filters', async () => {
-    await renderApp({ entries });
-    await pressByRole('link', '2 overdue');
-    await selectFilter('Type', 'Receivable');
-    await fillField(SEARCH_TEXT_LABEL, 'salary');
-    await pressByTestId('tab-month');
-
-    await pressByRole('link', '2 overdue');
-
-    expect(listResultDescriptions()).toEqual(['Tax', 'Água']);
-  });
-
-  test('the tab button keeps the search that a link started', async () => {
-    await renderApp({ entries });
-    await pressByRole('link', '2 overdue');
-
-    await pressByTestId('tab-month');
-    await pressByTestId('tab-search');
-
-    expect(listResultDescriptions()).toEqual(['Tax', 'Água']);
-  });
-
-  test('"See all open entries" spans the first to the last open entry', async () => {
-    await openSearch({
-      entries: [
-        ...entries,
-        ...Array.from({ length: 6 }, () => buildEntry({ dueDate: '2028-03-01' })),
-      ],
-    });
-    await pressByTestId('tab-month');
-
-    await pressButton('See all open entries');
-
-    expect(getPeriodTexts()).toEqual(['11/15/2026', '03/01/2028']);
-    expect(screen.getByRole('heading', { name: '11 entries' })).toBeOnTheScreen();
   });
 });

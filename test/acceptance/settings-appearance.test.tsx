@@ -4,7 +4,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 
 import { App } from '@/app/app';
 import { buildEntry } from '@/test/support/builders';
-import { pressButton, pressByRole, pressByTestId, waitForIdle } from '@/test/support/render-app';
+import { pressByRole, pressByTestId, waitForIdle } from '@/test/support/render-app';
 import {
   getRowValue,
   openRow,
@@ -135,13 +135,20 @@ test('the Light theme overrides a dark device', async () => {
   expect(services.systemUi).toMatchObject({ theme: 'light', backgroundColor: LIGHT_BACKGROUND });
 });
 
-test('an accent applies at once and survives a restart', async () => {
-  const { services } = await renderSettings();
+test('an accent applies at once', async () => {
+  await renderSettings();
 
   await pressByRole('radio', 'Teal');
 
   expect(screen.getByTestId('add-entry')).toHaveStyle({ backgroundColor: '#0F766E' });
+});
+
+test('an accent survives a restart', async () => {
+  const { services } = await renderSettings();
+  await pressByRole('radio', 'Teal');
+
   await restartOnSettings(services);
+
   expect(screen.getByRole('radio', { name: 'Teal' })).toBeChecked();
 });
 
@@ -160,14 +167,22 @@ test('a stored accent outside the swatches shows Blue as selected', async () => 
   expect(screen.getByRole('radio', { name: 'Blue' })).toBeChecked();
 });
 
-test('a font applies at once and survives a restart', async () => {
-  const { services } = await renderSettings();
+test('a font applies at once', async () => {
+  await renderSettings();
   await openRow('Font');
 
   await pressByRole('radio', /^Serif/);
 
   expect(screen.getByText('Version 1.0.0')).toHaveStyle({ fontFamily: 'Lora-Regular' });
+});
+
+test('a font survives a restart', async () => {
+  const { services } = await renderSettings();
+  await openRow('Font');
+  await pressByRole('radio', /^Serif/);
+
   await restartOnSettings(services);
+
   expect(getRowValue('Font')).toBe('Serif');
 });
 
@@ -196,15 +211,22 @@ test('each font option is drawn in its own font', async () => {
   expect(fontFamilies).toEqual([undefined, 'Lora-Bold', 'Nunito-ExtraBold']);
 });
 
-test('a text size applies to the sample at once and survives a restart', async () => {
-  const { services } = await renderSettings();
+test('a text size applies to the sample at once', async () => {
+  await renderSettings();
   await openRow('Text size');
 
   await pressByRole('radio', '130%');
 
   expect(screen.getByText('Rent is due tomorrow')).toHaveStyle({ fontSize: 19.5 });
-  await pressButton('Close');
+});
+
+test('a text size survives a restart', async () => {
+  const { services } = await renderSettings();
+  await openRow('Text size');
+  await pressByRole('radio', '130%');
+
   await restartOnSettings(services);
+
   expect(getRowValue('Text size')).toBe('130%');
 });
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { format } from 'date-fns/format';
 
 import type { FakeServices } from '@/test/fakes/create-fake-services';
 import { buildEntry } from '@/test/support/builders';
+import { formatFireAt } from '@/test/support/reminders';
 import { pressButton, pressByRole, waitForIdle } from '@/test/support/render-app';
 import {
   getRowValue,
@@ -101,7 +101,7 @@ describe('the pending reminders of an entry due on January 20', () => {
 
   async function listFireTimes({ notifier }: FakeServices): Promise<string[]> {
     const reminders = await notifier.listPending();
-    return reminders.map(({ fireAt }) => format(new Date(fireAt), 'MM-dd HH:mm')).sort();
+    return reminders.map(({ fireAt }) => formatFireAt(fireAt)).sort();
   }
 
   test('move to a new notification time', async () => {

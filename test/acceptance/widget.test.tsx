@@ -5,12 +5,13 @@ import { updateSettings } from '@/lib/store/settings-actions';
 import { startWidgetSync } from '@/lib/store/widget-sync';
 import type { FakeServices } from '@/test/fakes/create-fake-services';
 import { buildDraft, buildEntry } from '@/test/support/builders';
-import { renderApp, waitForIdle } from '@/test/support/render-app';
+import { returnAfter } from '@/test/support/lifecycle';
+import { advanceTime, renderApp, waitForIdle } from '@/test/support/render-app';
 import { createTestRuntime } from '@/test/support/test-runtime';
 import { listDayCells, listDottedDays, listTexts, runWidgetTask } from '@/test/support/widget-tree';
 import { writeWidgetState } from '@/widget/widget-state-file';
 
-function buildEntries(...dueDates: string[]) {
+function buildEntriesDueOn(...dueDates: string[]) {
   return dueDates.map((dueDate) => buildEntry({ dueDate }));
 }
 
@@ -22,7 +23,7 @@ async function drawWidget({ widget }: FakeServices) {
 }
 
 test('acceptance check 11: only the 5th and the 20th carry dots', async () => {
-  const { services } = await renderApp({ entries: buildEntries('2027-01-05', '2027-01-20') });
+  const { services } = await renderApp({ entries: buildEntriesDueOn('2027-01-05', '2027-01-20') });
 
   const dottedCells = listDayCells(await drawWidget(services)).filter((cell) => cell.dotColor);
 
@@ -33,7 +34,7 @@ test('acceptance check 11: only the 5th and the 20th carry dots', async () => {
 });
 
 test('shows February when its first day arrives with the app closed', async () => {
-  const { services } = await renderApp({ entries: buildEntries('2027-01-20', '2027-02-05') });
+  const { services } = await renderApp({ entries: buildEntriesDueOn('2027-01-20', '2027-02-05') });
   screen.unmount();
 
   jest.setSystemTime(new Date('2027-02-01T00:10'));
@@ -44,7 +45,7 @@ test('shows February when its first day arrives with the app closed', async () =
 });
 
 test('still has dots 12 months after the app was last open', async () => {
-  const { services } = await renderApp({ entries: buildEntries('2028-01-31') });
+  const { services } = await renderApp({ entries: buildEntriesDueOn('2028-01-31') });
   screen.unmount();
 
   jest.setSystemTime(new Date('2028-01-15T09:00'));
@@ -107,14 +108,41 @@ describe('after a change', () => {
     expect(listDottedDays(await drawWidget(runtime.services))).toEqual([]);
   });
 
-  test('applies a new theme and accent', async () => {
+  test('applies a new theme', async () => {
     const runtime = await startRuntime();
 
-    await updateSettings(runtime, { theme: 'dark', accentColor: '#0F766E' });
+    await updateSettings(runtime, { theme: 'dark' });
     await waitForIdle();
 
-    const tree = await drawWidget(runtime.services);
-    expect(tree.props.backgroundColor).toBe('#1C1C1E');
-    expect(listDayCells(tree)[19]?.dotColor).toBe('#2DD4BF');
+    expect((await drawWidget(runtime.services)).props.backgroundColor).toBe('#1C1C1E');
   });
+
+  test('applies a new accent', async () => {
+    const runtime = await startRuntime();
+
+    await updateSettings(runtime, { accentColor: '#0F766E' });
+    await waitForIdle();
+
+    expect(listDayCells(await drawWidget(runtime.services))[19]?.dotColor).toBe('#0F766E');
+  });
+});
+
+test('the snapshots start from the new month at midnight', async () => {
+  const { services } = await renderApp({ now: '2027-01-31T23:59' });
+
+  await advanceTime(61_000);
+
+  expect(services.widget.state?.snapshots[0]?.month).toBe('2027-02');
+});
+
+test('a failed update is retried on foreground', async () => {
+  const { services } = await renderApp({
+    entries: buildEntriesDueOn('2027-01-20'),
+    configure: ({ widget }) => (widget.shouldThrowOnUpdate = true),
+  });
+  services.widget.shouldThrowOnUpdate = false;
+
+  await returnAfter(services, 1000);
+
+  expect(listDottedDays(await drawWidget(services))).toEqual([20]);
 });

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { buildEntry } from '@/test/support/builders';
 import { pressButton, pressByRole, pressByTestId, renderApp } from '@/test/support/render-app';
+import { failStatements, restoreStatements } from '@/test/support/statements';
 import { HOUSEHOLD, type TestOptions } from '@/test/support/test-runtime';
 
 async function openYear(options: TestOptions = {}) {
@@ -126,7 +127,7 @@ test('the on-time record is absent while no payable is paid or overdue', async (
   expect(screen.queryByText('Paid on time')).toBeNull();
 });
 
-test('a year without entries says so', async () => {
+test('a year without entries shows its empty state', async () => {
   await openYear();
 
   expect(screen.getByText('Nothing is due in 2027')).toBeOnTheScreen();
@@ -181,11 +182,9 @@ test('opening Year runs one statement', async () => {
 
 test('a failed query can be retried', async () => {
   const { services } = await renderApp();
-  services.sqlite.beforeStatement = () => {
-    throw new Error('disk I/O error');
-  };
+  failStatements(services, 'disk I/O error');
   await pressByTestId('tab-year');
-  services.sqlite.beforeStatement = undefined;
+  restoreStatements(services);
 
   await pressButton('Try again');
 

@@ -52,10 +52,6 @@ export function buildLoanEntry(seriesIndex: number, overrides: Partial<Entry> = 
   });
 }
 
-export function buildEntries(entryCount: number): Entry[] {
-  return Array.from({ length: entryCount }, () => buildEntry());
-}
-
 /** Reads everything that a backup holds. */
 export async function readBackupData({ database }: Pick<Runtime, 'database'>) {
   return {

@@ -37,6 +37,10 @@ export function buildEntry(overrides: Partial<Entry> = {}): Entry {
   };
 }
 
+export function buildEntries(entryCount: number, overrides: Partial<Entry> = {}): Entry[] {
+  return Array.from({ length: entryCount }, () => buildEntry(overrides));
+}
+
 export function buildDaySummary(overrides: Partial<DaySummary> = {}): DaySummary {
   return {
     date: '2027-01-20',

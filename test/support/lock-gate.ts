@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { LifecycleStatus } from '@/lib/services';
 import type { FakeServices } from '@/test/fakes/create-fake-services';
 import type { FakeAuthenticator } from '@/test/fakes/fake-authenticator';
 
@@ -21,26 +20,6 @@ export function renderGate(state: Partial<Pick<FakeAuthenticator, 'outcome' | 'c
 /** Queries skip elements that are hidden from screen readers. */
 export function isContentExposed(): boolean {
   return screen.queryByTestId('gated-content') !== null;
-}
-
-export async function setLifecycleStatus({ lifecycle }: FakeServices, status: LifecycleStatus) {
-  await act(async () => lifecycle.setStatus(status));
-}
-
-/** Moves the clock without running timers, which stop in the background. */
-export async function leaveApp(services: FakeServices, durationMs: number) {
-  await setLifecycleStatus(services, 'background');
-  jest.setSystemTime(Date.now() + durationMs);
-}
-
-export async function returnToApp(services: FakeServices) {
-  await setLifecycleStatus(services, 'active');
-  await waitForIdle();
-}
-
-export async function returnAfter(services: FakeServices, durationMs: number) {
-  await leaveApp(services, durationMs);
-  await returnToApp(services);
 }
 
 export async function resolvePrompt({ authenticator }: FakeServices, isSuccess: boolean) {

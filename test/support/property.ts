@@ -1,2 +1,3 @@
 /** A fixed seed makes every run of a property test check the same cases. */
-export const SEEDED = { seed: 20270111, numRuns: 500 };
+export const SEED = 20270111;
+export const SEEDED = { seed: SEED, numRuns: 500 };

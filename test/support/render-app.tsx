@@ -49,6 +49,12 @@ export async function pressElement(element: Element) {
   await waitForIdle();
 }
 
+/** Presses again before the app has handled the first press. */
+export async function pressTwice(element: Element) {
+  fireEvent.press(element);
+  await pressElement(element);
+}
+
 export function pressByTestId(testId: string) {
   return pressElement(screen.getByTestId(testId));
 }
@@ -64,6 +70,11 @@ export function pressButton(name: string | RegExp) {
 /** Replaces the text of the field with this accessibility label. */
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await waitForIdle();
+}
+
+export async function blurField(label: string) {
+  fireEvent(screen.getByLabelText(label), 'blur');
   await waitForIdle();
 }
 

@@ -1,13 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import {
-  fillField,
-  listRowLabels,
-  pressByTestId,
-  pressElement,
-  renderApp,
-  waitForIdle,
-} from './render-app';
+import { fillField, listRowLabels, pressByTestId, pressElement, renderApp } from './render-app';
 import type { TestOptions } from './test-runtime';
 
 export const SEARCH_TEXT_LABEL = 'Search description or note';
@@ -33,11 +26,6 @@ export async function fillPeriod(from: string, to: string) {
 
 export function getPeriodTexts(): string[] {
   return ['From', 'To'].map((label) => screen.getByLabelText(label).props.value);
-}
-
-export async function blurField(label: string) {
-  fireEvent(screen.getByLabelText(label), 'blur');
-  await waitForIdle();
 }
 
 /** Sorted, because the order of recycled list rows in the tree is arbitrary. */
