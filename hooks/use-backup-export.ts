@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MimeType } from '@/lib/services';
 import { buildBackupFile, recordBackup, type BackupFile } from '@/lib/store/backup-actions';
-import { reportFailure } from '@/lib/store/backup-feedback';
+import { reportFailure } from '@/lib/store/failure-feedback';
 import { showDialog, showToast } from '@/lib/store/feedback';
 import { shareWhenUnlocked } from '@/lib/store/share-file';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Backup } from '@/lib/backup/backup';
 import { describeProblem } from '@/lib/backup/describe-problem';
 import { InvalidBackupError } from '@/lib/backup/invalid-backup-error';
-import { reportFailure } from '@/lib/store/backup-feedback';
+import { reportFailure } from '@/lib/store/failure-feedback';
 import { pickBackup } from '@/lib/store/import-file';
 import type { Runtime } from '@/lib/store/runtime';
 

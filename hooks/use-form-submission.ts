@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_ENTRY_COUNT } from '@/lib/entries/entry';
 import { EntryLimitError } from '@/lib/store/entry-actions';
+import { detectCorruption } from '@/lib/store/failure-feedback';
 import { showDialog } from '@/lib/store/feedback';
 
 import { useCloseScreen } from './use-close-screen';
@@ -55,6 +56,7 @@ export function useFormSubmission(isDirty: boolean): FormSubmission {
       try {
         await write();
       } catch (error) {
+        detectCorruption(runtime, error);
         const maxCount = formatter.formatCount(MAX_ENTRY_COUNT);
         setSaveError(
           error instanceof EntryLimitError

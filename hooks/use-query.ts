@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useState } from 'react';
 
 import type { SqlReader } from '@/lib/storage/database';
-import { detectCorruption } from '@/lib/store/open-database';
+import { detectCorruption } from '@/lib/store/failure-feedback';
 import { incrementRevision } from '@/lib/store/runtime';
 
 import { useRuntime } from './use-runtime';

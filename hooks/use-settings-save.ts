@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Settings } from '@/lib/settings/settings';
+import { detectCorruption } from '@/lib/store/failure-feedback';
 import { updateSettings } from '@/lib/store/settings-actions';
 
 import { useRuntime } from './use-runtime';
@@ -20,7 +21,9 @@ export function useSettingsSave(onSaved?: () => void): SettingsSave {
 
   function saveChanges(changes: Partial<Settings>): void {
     setHasFailed(false);
-    updateSettings(runtime, changes).then(onSaved, () => setHasFailed(true));
+    updateSettings(runtime, changes).then(onSaved, (error: unknown) =>
+      setHasFailed(!detectCorruption(runtime, error)),
+    );
   }
 
   return { saveError: hasFailed ? t('common.saveFailed') : undefined, saveChanges };

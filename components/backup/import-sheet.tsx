@@ -13,7 +13,7 @@ import { useExclusiveAction } from '@/hooks/use-exclusive-action';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
 import { getBackupDate, type Backup } from '@/lib/backup/backup';
-import { reportFailure } from '@/lib/store/backup-feedback';
+import { reportFailure } from '@/lib/store/failure-feedback';
 import { showDialog, showToast } from '@/lib/store/feedback';
 import type { ImportAction, ImportProgress } from '@/lib/store/import-actions';
 import type { DialogContent } from '@/lib/store/runtime';
@@ -97,7 +97,7 @@ export function ImportSheet({
       onClose={closeIfIdle}
       footer={
         isImporting ? (
-          <Button label={t('backup.import.running')} isBusy isDisabled onPress={closeIfIdle} />
+          <Button label={t('backup.import.running')} isBusy onPress={closeIfIdle} />
         ) : (
           <ButtonRow onCancel={onClose}>
             <Button

@@ -8,7 +8,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { formatSeriesLabel } from '@/lib/entries/entry';
 import {
   getChangedFields,
-  hasSpreadingChange,
+  hasSeriesWideChange,
   selectEntriesInScope,
   type EntryChanges,
   type SeriesScope,
@@ -66,7 +66,7 @@ export function EditEntryForm({ entry, series }: EntryDetail): ReactElement {
 
   const saveForm = form.handleSubmit(async ({ fields }) => {
     const changes = getChangedFields(openedEntry, fields);
-    if (hasSiblings && hasSpreadingChange(changes)) {
+    if (hasSiblings && hasSeriesWideChange(changes)) {
       setScopeRequest({ action: 'save', changes });
     } else {
       await saveChanges(changes, 'one');

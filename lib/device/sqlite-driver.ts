@@ -12,7 +12,7 @@ interface OpenDatabase {
   connection: SqlConnection;
 }
 
-async function openDatabase(): Promise<OpenDatabase> {
+async function openNativeDatabase(): Promise<OpenDatabase> {
   // The native cache is keyed by path, so it could return the handle of a quarantined file.
   const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
   const connection: SqlConnection = {
@@ -42,7 +42,7 @@ export function createSqliteDriver(): SqliteDriver {
 
   return {
     async openConnection() {
-      opening ??= openDatabase().catch((error: unknown) => {
+      opening ??= openNativeDatabase().catch((error: unknown) => {
         opening = null;
         throw error;
       });

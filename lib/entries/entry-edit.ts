@@ -27,8 +27,8 @@ export function getChangedFields(before: EditableFields, after: EditableFields):
   );
 }
 
-/** `paidDate` belongs to one entry and never spreads through a series. */
-export function hasSpreadingChange(changes: EntryChanges): boolean {
+/** `paidDate` belongs to one entry and is never applied to the rest of its series. */
+export function hasSeriesWideChange(changes: EntryChanges): boolean {
   return Object.keys(changes).some((field) => field !== 'paidDate');
 }
 

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { getYearOf, type CalendarDate } from '@/lib/dates/calendar-date';
 import { formatDate, formatDateTitle, type DateStyle } from '@/lib/dates/date-format';
 import { getGroupSeparator, type Cents, type MoneyFormat } from '@/lib/money/cents';
 import { abbreviateSignedAmount, formatMoney, formatSignedMoney } from '@/lib/money/format-money';
@@ -32,7 +32,7 @@ export function createFormatter(language: Language, moneyFormat: MoneyFormat): F
     formatNearDate: (date, today) =>
       formatDate(
         date,
-        date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'monthDayYear',
+        getYearOf(date) === getYearOf(today) ? 'monthDay' : 'monthDayYear',
         language,
       ),
   };

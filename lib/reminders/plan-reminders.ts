@@ -4,6 +4,7 @@ import {
   toLocalDate,
   type CalendarDate,
 } from '@/lib/dates/calendar-date';
+import { parseTimeOfDay } from '@/lib/dates/time-of-day';
 import type { Entry } from '@/lib/entries/entry';
 import type { Settings } from '@/lib/settings/settings';
 
@@ -38,7 +39,8 @@ interface DatedReminder extends Pick<Reminder, 'entry' | 'leadDays'> {
 
 function toFireTime(date: CalendarDate, notifyTime: string): Date {
   const fireTime = toLocalDate(date);
-  fireTime.setHours(Number(notifyTime.slice(0, 2)), Number(notifyTime.slice(3)));
+  const { hour, minute } = parseTimeOfDay(notifyTime);
+  fireTime.setHours(hour, minute);
   return fireTime;
 }
 

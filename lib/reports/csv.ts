@@ -20,7 +20,7 @@ function encodeTextField(text: string): string {
 
 function encodeRow(entry: Entry): string {
   return [
-    // An imported backup can hold any text as an id.
+    // An imported id can start with `-`.
     encodeTextField(entry.id),
     entry.type,
     encodeTextField(entry.description),

@@ -24,7 +24,7 @@ export const PDF_METRICS = {
 
 export const COLUMN_PERCENTS = { date: 13, description: 32, status: 12, amount: 15 };
 
-/** The unused rest absorbs differences between the print engines' scales and fonts. */
+/** The remaining height absorbs differences between the print engines' scales and fonts. */
 const USABLE_HEIGHT_RATIO = 0.92;
 const ROW_BORDER_HEIGHT = 0.75;
 

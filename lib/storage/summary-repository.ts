@@ -31,8 +31,8 @@ export interface Overview {
   entryCount: number;
   overdueCount: number;
   overduePayableCents: Cents;
-  /** Open entries due today or later, counted no further than `comingCountLimit`. */
-  cappedComingCount: number;
+  /** Open entries due today or later, counted no further than `upcomingCountLimit`. */
+  cappedUpcomingCount: number;
   lastOpenDueDate: CalendarDate | null;
   backupOutdatedAt: string | null;
 }
@@ -40,20 +40,20 @@ export interface Overview {
 export function getOverview(
   sql: SqlReader,
   today: CalendarDate,
-  comingCountLimit: number,
+  upcomingCountLimit: number,
 ): Promise<Overview> {
   return queryRow(
     sql,
     `SELECT entry_count AS entryCount, backup_outdated_at AS backupOutdatedAt, overdue.*,
        (SELECT count(*) FROM (
          SELECT 1 FROM entries WHERE status = 'open' AND due_date >= ?2 LIMIT ?1))
-         AS cappedComingCount,
+         AS cappedUpcomingCount,
        (SELECT max(due_date) FROM entries WHERE status = 'open') AS lastOpenDueDate
      FROM app_state, (
        SELECT count(*) AS overdueCount,
          coalesce(sum(iif(type = 'payable', amount_cents, 0)), 0) AS overduePayableCents
        FROM entries WHERE status = 'open' AND due_date < ?2) AS overdue`,
-    [comingCountLimit, today],
+    [upcomingCountLimit, today],
   );
 }
 

@@ -9,8 +9,8 @@ import type { SqlReader } from '@/lib/storage/database';
 import { listEntries } from '@/lib/storage/entry-repository';
 import { listDaySummaries } from '@/lib/storage/summary-repository';
 
+import { reportFailure } from './failure-feedback';
 import { showDialog } from './feedback';
-import { detectCorruption } from './open-database';
 import type { Runtime } from './runtime';
 import { shareWhenUnlocked } from './share-file';
 
@@ -81,11 +81,9 @@ export async function exportReport(
   try {
     await (format === 'pdf' ? sharePdf(runtime, filter) : shareCsv(runtime, filter));
   } catch (error) {
-    detectCorruption(runtime, error);
-    void showDialog(runtime, {
+    reportFailure(runtime, error, {
       title: i18n.t(`report.failed.${format}`),
       message: i18n.t('report.failedHint'),
-      confirmLabel: i18n.t('common.ok'),
     });
   }
 }

@@ -3,6 +3,7 @@ import { parseDayLink } from '@/lib/links/day-link';
 import type { Unsubscribe } from '@/lib/services';
 import { findEntry } from '@/lib/storage/entry-repository';
 
+import { reportSaveFailure } from './failure-feedback';
 import { showToast } from './feedback';
 import { isContentVisible } from './lock-controller';
 import { togglePaid } from './payment-actions';
@@ -49,8 +50,8 @@ async function markPaidFromReminder(runtime: Runtime, entryId: string): Promise<
     } else {
       await togglePaid(runtime, entry);
     }
-  } catch {
-    showToast(runtime, { message: i18n.t('common.saveFailed') });
+  } catch (error) {
+    reportSaveFailure(runtime, error);
   }
 }
 

@@ -74,7 +74,7 @@ export async function loadMonthView(
     isCurrentMonth,
     entries,
     hasMoreEntries:
-      isCurrentMonth && overview.overdueCount + overview.cappedComingCount > entries.length,
+      isCurrentMonth && overview.overdueCount + overview.cappedUpcomingCount > entries.length,
     overview,
   };
 }

@@ -1,4 +1,3 @@
-import { isCorruptionError } from '@/lib/storage/database';
 import { migrateDatabase, NewerSchemaError } from '@/lib/storage/migrate';
 import { findSettings, saveSettings } from '@/lib/storage/settings-repository';
 
@@ -19,13 +18,6 @@ export async function openDatabase({ database, store }: Runtime): Promise<void> 
     store.setState({
       databaseStatus: error instanceof NewerSchemaError ? 'newer-schema' : 'damaged',
     });
-  }
-}
-
-/** A damaged page can stay unnoticed until a query reads it. */
-export function detectCorruption({ store }: Runtime, error: unknown): void {
-  if (isCorruptionError(error)) {
-    store.setState({ databaseStatus: 'damaged' });
   }
 }
 

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { Entry } from '@/lib/entries/entry';
 
 import { updateEntry } from './entry-actions';
+import { reportSaveFailure } from './failure-feedback';
 import { showToast } from './feedback';
 import type { Runtime } from './runtime';
 
@@ -14,8 +15,8 @@ async function savePaidDate(
   try {
     await updateEntry(runtime, entry.id, { paidDate });
     return true;
-  } catch {
-    showToast(runtime, { message: runtime.i18n.t('common.saveFailed') });
+  } catch (error) {
+    reportSaveFailure(runtime, error);
     return false;
   }
 }

@@ -1,6 +1,6 @@
 import { saveDismissedRenewal } from '@/lib/storage/renewal-repository';
 
-import { showToast } from './feedback';
+import { reportSaveFailure } from './failure-feedback';
 import { incrementRevision, type Runtime } from './runtime';
 
 /** Never rejects: a failure is shown to the user. */
@@ -8,7 +8,7 @@ export async function dismissRenewal(runtime: Runtime, seriesId: string): Promis
   try {
     await runtime.database.write((sql) => saveDismissedRenewal(sql, seriesId));
     incrementRevision(runtime);
-  } catch {
-    showToast(runtime, { message: runtime.i18n.t('common.saveFailed') });
+  } catch (error) {
+    reportSaveFailure(runtime, error);
   }
 }

@@ -1,7 +1,7 @@
 import type { Settings } from '@/lib/settings/settings';
 import { findSettings, saveSettings } from '@/lib/storage/settings-repository';
 
-import { showToast } from './feedback';
+import { reportSaveFailure } from './failure-feedback';
 import type { Runtime } from './runtime';
 
 /** The fields to change. A function computes them from the result of all earlier updates. */
@@ -23,7 +23,5 @@ export async function updateSettings(
 
 /** Starts `updateSettings` and reports a failure in a toast. */
 export function requestSettingsUpdate(runtime: Runtime, update: SettingsUpdate): void {
-  updateSettings(runtime, update).catch(() =>
-    showToast(runtime, { message: runtime.i18n.t('common.saveFailed') }),
-  );
+  updateSettings(runtime, update).catch((error: unknown) => reportSaveFailure(runtime, error));
 }

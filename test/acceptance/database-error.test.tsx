@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '@/test/fakes/create-fake-services';
 import householdFile from '@/test/fixtures/backup-v1-household.json';
 import { pickBackupFile, renderBackupScreen } from '@/test/support/backup-screen';
-import { mountApp, pressButton, pressByTestId, renderApp } from '@/test/support/render-app';
+import {
+  mountApp,
+  pressButton,
+  pressByRole,
+  pressByTestId,
+  renderApp,
+} from '@/test/support/render-app';
 import { failStatements, restoreStatements } from '@/test/support/statements';
 import { createTestRuntime, HOUSEHOLD } from '@/test/support/test-runtime';
 
@@ -171,4 +177,15 @@ describe('a database with a newer schema', () => {
 
     expectUntouchedFile(services, initialFile);
   });
+});
+
+test('corruption that marking paid runs into opens the error screen', async () => {
+  const { services } = await renderApp(HOUSEHOLD);
+  services.sqlite.beforeStatement = () => {
+    throw new Error('database disk image is malformed');
+  };
+
+  await pressByRole('checkbox', /^Mark Water/);
+
+  expect(screen.getByText(DAMAGED_TITLE)).toBeOnTheScreen();
 });
