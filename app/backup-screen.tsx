@@ -9,18 +9,19 @@ import { AppText } from '@/components/ui/app-text';
 import { QueryErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Icon } from '@/components/ui/icon';
+import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Screen } from '@/components/ui/screen';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useBackupExport } from '@/hooks/use-backup-export';
 import { useBackupPicker } from '@/hooks/use-backup-picker';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useQuery } from '@/hooks/use-query';
 import { getBackupStatus } from '@/lib/storage/backup-repository';
 import { previewImport } from '@/lib/store/import-actions';
 
-import type { StackScreenProps } from './routes';
-
-export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactElement {
+export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { data: status, hasError, retry } = useQuery(getBackupStatus);
   const { busyDestination, shareBackup, saveBackup } = useBackupExport();
   const picker = useBackupPicker(previewImport);
@@ -29,8 +30,9 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
 
   return (
     <Screen>
-      <Header title={t('backup.title')} onBack={navigation.goBack} />
+      <Header title={t('backup.title')} onBack={closeScreen} />
       {hasError && <QueryErrorState onRetry={retry} />}
+      {!hasError && !status && <LoadingIndicator />}
       {!hasError && status && (
         <ScrollView contentContainerStyle={styles.content}>
           <BackupStatusCard status={status} />

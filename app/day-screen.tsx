@@ -6,13 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { DaySummaryCard } from '@/components/entries/day-summary-card';
 import { SwipeableEntryRow } from '@/components/entries/swipeable-entry-row';
 import { Button } from '@/components/ui/button';
-import { EmptyState, QueryErrorState } from '@/components/ui/empty-state';
+import { EmptyScreenBody, EmptyState, QueryErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { RecycledList } from '@/components/ui/recycled-list';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
-import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { SCREEN_MARGIN } from '@/constants/theme';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useQuery, type QueryLoader } from '@/hooks/use-query';
 import { useToday } from '@/hooks/use-runtime';
@@ -35,6 +37,7 @@ function buildListItems(entries: readonly Entry[]): ListItem[] {
 export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): ReactElement {
   const { date } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const formatter = useFormatter();
   const today = useToday();
   const loadView = useCallback<QueryLoader<DayView>>(
@@ -62,37 +65,36 @@ export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): React
           date,
           getYearOf(date) === getYearOf(today) ? 'weekdayMonthDay' : 'monthDayYear',
         )}
-        onBack={navigation.goBack}
+        onBack={closeScreen}
       >
         <IconButton icon="add" label={t('entries.add')} onPress={addEntry} />
       </Header>
       {hasError && <QueryErrorState onRetry={retry} />}
-      {!hasError && view && (
+      {!hasError && !view && <LoadingIndicator />}
+      {!hasError && view && view.entries.length > 0 && (
         <RecycledList
           data={buildListItems(view.entries)}
           renderItem={renderItem}
           keyExtractor={(item) => (typeof item === 'string' ? item : `${item.status}-${item.id}`)}
           getItemType={(item) => (typeof item === 'string' ? 'heading' : item.status)}
-          ListHeaderComponent={
-            view.entries.length > 0 ? <DaySummaryCard date={date} totals={view.totals} /> : null
-          }
-          ListEmptyComponent={
-            <View style={styles.empty}>
-              <EmptyState
-                icon="sunny-outline"
-                title={t('entries.day.empty')}
-                message={t('entries.day.emptyHint')}
-              >
-                <Button
-                  label={t('entries.day.addFirst')}
-                  variant="tinted"
-                  isCompact
-                  onPress={addEntry}
-                />
-              </EmptyState>
-            </View>
-          }
+          ListHeaderComponent={<DaySummaryCard date={date} totals={view.totals} />}
         />
+      )}
+      {!hasError && view?.entries.length === 0 && (
+        <EmptyScreenBody>
+          <EmptyState
+            icon="sunny-outline"
+            title={t('entries.day.empty')}
+            message={t('entries.day.emptyHint')}
+          >
+            <Button
+              label={t('entries.day.addFirst')}
+              variant="tinted"
+              isCompact
+              onPress={addEntry}
+            />
+          </EmptyState>
+        </EmptyScreenBody>
       )}
     </Screen>
   );
@@ -100,5 +102,4 @@ export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): React
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: SCREEN_MARGIN },
-  empty: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 3 * SPACING.xxl },
 });

@@ -1,12 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EditEntryForm } from '@/components/entry-form/edit-entry-form';
 import { NewEntryForm } from '@/components/entry-form/new-entry-form';
-import { EmptyState, QueryErrorState } from '@/components/ui/empty-state';
+import { EmptyScreenBody, EmptyState, QueryErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
+import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Screen } from '@/components/ui/screen';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useQuery, type QueryLoader } from '@/hooks/use-query';
 import { loadEntryDetail, type EntryDetail } from '@/lib/store/entry-detail';
 
@@ -14,7 +15,7 @@ import type { StackScreenProps } from './routes';
 
 function StoredEntryForm({ entryId }: { entryId: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const loadDetail = useCallback<QueryLoader<EntryDetail | null>>(
     (sql) => loadEntryDetail(sql, entryId),
     [entryId],
@@ -32,14 +33,17 @@ function StoredEntryForm({ entryId }: { entryId: string }): ReactElement {
   }
   return (
     <Screen>
-      <Header title={t('form.editTitle')} backKind="close" onBack={navigation.goBack} />
+      <Header title={t('form.editTitle')} backKind="close" onBack={closeScreen} />
       {hasError && <QueryErrorState onRetry={retry} />}
+      {!hasError && data === undefined && <LoadingIndicator />}
       {data === null && (
-        <EmptyState
-          icon="trash-outline"
-          title={t('form.missing')}
-          message={t('form.missingHint')}
-        />
+        <EmptyScreenBody>
+          <EmptyState
+            icon="trash-outline"
+            title={t('form.missing')}
+            message={t('form.missingHint')}
+          />
+        </EmptyScreenBody>
       )}
     </Screen>
   );

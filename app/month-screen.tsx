@@ -6,6 +6,7 @@ import { PeriodControls } from '@/components/calendar/period-controls';
 import { RemindersOffBanner } from '@/components/reminders/reminders-off-banner';
 import { QueryErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
+import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Screen } from '@/components/ui/screen';
 import { useQuery, type QueryLoader } from '@/hooks/use-query';
 import { useAppState, useRuntime, useToday } from '@/hooks/use-runtime';
@@ -45,6 +46,7 @@ export function MonthScreen({ navigation }: TabScreenProps<'Month'>): ReactEleme
       </Header>
       <RemindersOffBanner />
       {hasError && <QueryErrorState onRetry={retry} />}
+      {!hasError && !view && <LoadingIndicator />}
       {!hasError && view && (
         <MonthList view={view} onDayPress={openDay} onSwipe={shiftVisibleMonth} />
       )}

@@ -2,9 +2,9 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { PeriodControls } from '@/components/calendar/period-controls';
 import { YearCalendar } from '@/components/calendar/year-calendar';
-import { LoadingIndicator } from '@/components/reports/loading-indicator';
 import { QueryErrorState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
+import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Screen } from '@/components/ui/screen';
 import { useQuery, type QueryLoader } from '@/hooks/use-query';
 import { useRuntime, useToday } from '@/hooks/use-runtime';

@@ -69,12 +69,14 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     cell: {
       alignSelf: 'stretch',
-      height: 53,
+      height: 55,
       alignItems: 'center',
       gap: 1.5,
-      marginHorizontal: 1.5,
-      paddingTop: 2,
-      borderRadius: RADII.control,
+      paddingTop: 1.5,
+      borderRadius: RADII.button,
+      // The gap between cells is a border, so that it belongs to the touch target.
+      borderWidth: 1.25,
+      borderColor: colors.background,
     },
     filled: { backgroundColor: colors.surface },
   }),

@@ -70,7 +70,7 @@ export function MiniMonth({ view, width, onPress }: MiniMonthProps): ReactElemen
   const exactNet = formatter.formatSignedMoney(totals.forecastNetCents);
   const isExactNetFitting =
     (estimateTextWidth(name, 'label') + estimateTextWidth(exactNet, 'micro')) * headingScale <=
-    innerWidth - 2 * HEADING_PADDING - SPACING.xs;
+    innerWidth - 2 * HEADING_PADDING;
 
   return (
     <Touchable

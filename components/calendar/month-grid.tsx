@@ -22,7 +22,7 @@ import type { DaySummary } from '@/lib/forecast/day-summary';
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 48;
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 /** The library compares a marking deeply, and re-renders only the days whose marking changed. */
 interface DayMarking {

@@ -63,5 +63,5 @@ export const MonthList = memo(function MonthList({
 });
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: '2%' },
+  grid: { paddingHorizontal: '1.8%' },
 });

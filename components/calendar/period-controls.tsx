@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { MAX_TITLE_SCALE } from '@/constants/typography';
 
 interface PeriodControlsProps {
   unit: 'month' | 'year';
@@ -20,7 +21,13 @@ export const PeriodControls = memo(function PeriodControls({
   const { t } = useTranslation();
   return (
     <>
-      <Button label={t('calendar.today')} variant="tinted" isCompact onPress={onToday} />
+      <Button
+        label={t('calendar.today')}
+        variant="tinted"
+        isCompact
+        maxScale={MAX_TITLE_SCALE}
+        onPress={onToday}
+      />
       <IconButton
         testID={`previous-${unit}`}
         icon="chevron-back"

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { estimateTextWidth } from '@/components/ui/text-style';
 import { RADII, SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/use-content-width';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
+import { useTotalFontScale } from '@/hooks/use-total-font-scale';
 import type { PeriodTotals } from '@/lib/forecast/period-totals';
 
 import { MarkerDots } from './marker-dots';
@@ -32,6 +34,11 @@ export function TotalsCard({ totals, labelSet, children }: TotalsCardProps): Rea
   const { colors } = useTheme();
   const formatter = useFormatter();
   const figureWidth = useContentWidth() - 4 * SPACING.md;
+  const amountWidths = BREAKDOWN.map(({ field }) =>
+    estimateTextWidth(formatter.formatMoney(totals[field]), 'body'),
+  );
+  // If one total needs a whole line, all do, so that the pairs are not mixed up.
+  const isSingleColumn = Math.max(...amountWidths) * useTotalFontScale() > figureWidth / 2;
   return (
     <Card style={styles.card}>
       <View style={styles.headline}>
@@ -55,10 +62,15 @@ export function TotalsCard({ totals, labelSet, children }: TotalsCardProps): Rea
       {children}
       <View style={[styles.breakdown, { backgroundColor: colors.inset }]}>
         {BREAKDOWN.map(({ field, dot, testID }) => (
-          <View key={field} accessible style={styles.total}>
+          <View key={field} accessible style={[styles.total, isSingleColumn && styles.wideTotal]}>
             <View style={styles.totalLabel}>
               <MarkerDots dots={[dot]} />
-              <AppText variant="overline" color="textSecondary" maxScale={1.15}>
+              <AppText
+                variant="overline"
+                color="textSecondary"
+                maxScale={1.15}
+                style={styles.labelText}
+              >
                 {t(`calendar.totals.${labelSet}.${field}`)}
               </AppText>
             </View>
@@ -90,6 +102,8 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     borderRadius: RADII.panel,
   },
-  total: { minWidth: '50%', gap: 1, paddingRight: SPACING.sm },
+  total: { width: '50%', justifyContent: 'space-between', gap: 1, paddingRight: SPACING.sm },
+  wideTotal: { width: '100%' },
   totalLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  labelText: { flexShrink: 1 },
 });

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    rowGap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN - MINI_MONTH_PADDING,
   },
 });

@@ -17,6 +17,8 @@ import { parseAmount } from '@/lib/money/parse-amount';
 
 /** Room for the next digit, so that the text does not scroll before the field has grown. */
 const INPUT_OVERHANG = 40;
+/** Lowers the centered currency symbol to the baseline of the amount. */
+const SYMBOL_OFFSET = 11;
 
 interface AmountFieldProps {
   form: EntryForm;
@@ -55,7 +57,13 @@ export function AmountField({ form, caption, autoFocus }: AmountFieldProps): Rea
         {caption}
       </AppText>
       <View style={styles.row}>
-        <AppText variant="figure" weight="bold" color="textSecondary" maxScale={scale}>
+        <AppText
+          variant="figure"
+          weight="bold"
+          color="textSecondary"
+          maxScale={scale}
+          style={{ marginTop: SYMBOL_OFFSET * scale }}
+        >
           {moneyFormat.currencySymbol}
         </AppText>
         {/* This invisible copy gives the input its width, which keeps the amount centered. */}

@@ -43,6 +43,12 @@ export function DescriptionSuggestions({ form }: { form: EntryForm }): ReactElem
     }
   }
 
+  function describeSuggestion(suggestion: Suggestion): string {
+    return isAmountEmpty
+      ? `${suggestion.description} ${formatter.formatMoney(suggestion.amountCents)}`
+      : suggestion.description;
+  }
+
   const isApplied =
     !isAmountEmpty &&
     suggestions.some((item) => item.description === description && item.type === type);
@@ -54,7 +60,7 @@ export function DescriptionSuggestions({ form }: { form: EntryForm }): ReactElem
       {suggestions.map((suggestion) => (
         <Touchable
           key={suggestion.description}
-          aria-label={t('form.useSuggestion', { description: suggestion.description })}
+          aria-label={t('form.useSuggestion', { description: describeSuggestion(suggestion) })}
           onPress={() => applySuggestion(suggestion)}
           style={[styles.chip, { borderColor: colors.border }]}
         >

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { FieldError } from '@/components/ui/field';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 
 interface FormLayoutProps {
   title: string;
@@ -27,7 +27,7 @@ export function FormLayout({
   onSave,
   children,
 }: FormLayoutProps): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <Screen
       footer={
@@ -37,7 +37,7 @@ export function FormLayout({
         </>
       }
     >
-      <Header title={title} backKind="close" onBack={navigation.goBack}>
+      <Header title={title} backKind="close" onBack={closeScreen}>
         {headerButton}
       </Header>
       <ScrollView

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { EntryFormControl } from '@/hooks/use-entry-form';
 import { DEFAULT_REPEAT_COUNTS } from '@/lib/entries/entry-form';
@@ -30,17 +30,13 @@ export function RepeatFields({ control }: { control: EntryFormControl }): ReactE
       />
       {isRepeating && (
         <>
-          <ChipGroup label={t('form.intervalGroup')}>
-            {SERIES_INTERVALS.map((option) => (
-              <Chip
-                key={option}
-                label={t(`form.interval.${option}`)}
-                isSelected={option === interval}
-                onPress={() => selectInterval(option)}
-                minWidth="30%"
-              />
-            ))}
-          </ChipGroup>
+          <ChipGroup
+            label={t('form.intervalGroup')}
+            options={SERIES_INTERVALS}
+            getOptionLabel={(option) => t(`form.interval.${option}`)}
+            isSelected={(option) => option === interval}
+            onPress={selectInterval}
+          />
           <CountField
             control={control}
             name="repeatCount"

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
+import { estimateTextWidth } from '@/components/ui/text-style';
 import { RADII, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
+import { useTotalFontScale } from '@/hooks/use-total-font-scale';
 import { formatSeriesLabel } from '@/lib/entries/entry';
 import { sumAmounts, type Occurrence } from '@/lib/entries/entry-draft';
 
@@ -27,6 +29,8 @@ export function SeriesPreview({ occurrences, showsTotal }: SeriesPreviewProps): 
   const seriesCount = occurrences.length;
   const hiddenCount = seriesCount > MAX_ROW_COUNT ? seriesCount - LEADING_ROW_COUNT - 1 : 0;
   const totalCents = sumAmounts(occurrences);
+  const labelWidth =
+    estimateTextWidth(`${seriesCount}/${seriesCount}`, 'micro') * useTotalFontScale();
   const rows = occurrences
     .map((occurrence, index) => ({ ...occurrence, seriesIndex: index + 1 }))
     .toSpliced(LEADING_ROW_COUNT, hiddenCount);
@@ -41,7 +45,10 @@ export function SeriesPreview({ occurrences, showsTotal }: SeriesPreviewProps): 
             </AppText>
           )}
           <View accessible style={styles.row}>
-            <Badge label={formatSeriesLabel({ seriesIndex, seriesCount }) ?? ''} />
+            <Badge
+              label={formatSeriesLabel({ seriesIndex, seriesCount }) ?? ''}
+              minTextWidth={labelWidth}
+            />
             <AppText variant="label" weight="regular">
               {formatter.formatDate(dueDate, 'monthDayYear')}
             </AppText>

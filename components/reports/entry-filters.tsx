@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { SearchForm } from '@/hooks/use-search-form';
 import { ENTRY_STATUSES, ENTRY_TYPES } from '@/lib/entries/entry';
@@ -24,16 +24,13 @@ function EntryFiltersContent({ control }: Pick<SearchForm, 'control'>): ReactEle
         getOptionLabel={(type) => describeTypeFilter(type, t)}
         onChange={typeField.onChange}
       />
-      <ChipGroup label={t('search.status')}>
-        {STATUS_FILTERS.map((status) => (
-          <Chip
-            key={status}
-            label={describeStatusFilter(status, t)}
-            isSelected={status === statusField.value}
-            onPress={() => statusField.onChange(status)}
-          />
-        ))}
-      </ChipGroup>
+      <ChipGroup
+        label={t('search.status')}
+        options={STATUS_FILTERS}
+        getOptionLabel={(status) => describeStatusFilter(status, t)}
+        isSelected={(status) => status === statusField.value}
+        onPress={statusField.onChange}
+      />
     </>
   );
 }

@@ -39,7 +39,7 @@ export function SearchPanel({ initialSearch }: { initialSearch?: InitialSearch }
       <EntryFilters control={form.control} />
       <View style={styles.summary}>
         {hasError ? (
-          <QueryErrorState onRetry={retry} />
+          <QueryErrorState onRetry={retry} isInline />
         ) : (
           <SearchSummary
             view={view}

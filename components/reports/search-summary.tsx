@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import type { SearchView } from '@/lib/store/search-view';
 
-import { LoadingIndicator } from './loading-indicator';
 import { SearchTotals } from './search-totals';
 
 interface SearchSummaryProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { SPACING } from '@/constants/theme';
 import { useAppState, useRuntime } from '@/hooks/use-runtime';
@@ -37,21 +37,16 @@ export function RemindersSection(): ReactElement {
 
   return (
     <SettingsSection title={t('settings.reminders')}>
-      <ChipGroup label={t('settings.leadDays.label')} role="group">
-        {LEAD_DAY_OPTIONS.map((count) => (
-          <Chip
-            key={count}
-            role="checkbox"
-            label={
-              count === 0
-                ? t('settings.leadDays.sameDay')
-                : t('settings.leadDays.dayCount', { count })
-            }
-            isSelected={leadDays.includes(count)}
-            onPress={() => toggleLeadDayOption(count)}
-          />
-        ))}
-      </ChipGroup>
+      <ChipGroup
+        label={t('settings.leadDays.label')}
+        allowsMultiple
+        options={LEAD_DAY_OPTIONS}
+        getOptionLabel={(count) =>
+          count === 0 ? t('settings.leadDays.sameDay') : t('settings.leadDays.dayCount', { count })
+        }
+        isSelected={(count) => leadDays.includes(count)}
+        onPress={toggleLeadDayOption}
+      />
       <AppText
         variant="caption"
         color={hasLeadDays ? 'textSecondary' : 'warning'}

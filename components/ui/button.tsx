@@ -25,6 +25,8 @@ interface ButtonProps {
   /** Shows a spinner in place of the icon. */
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Limits the scale of the label, in a row that cannot grow. */
+  maxScale?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -37,6 +39,7 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled = false,
+  maxScale,
   style,
   testID,
 }: ButtonProps): ReactElement {
@@ -62,6 +65,7 @@ export function Button({
         variant={isCompact ? 'label' : 'section'}
         weight="bold"
         color={foreground}
+        maxScale={maxScale}
         style={styles.label}
       >
         {label}

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Button } from './button';
+import { Card } from './card';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 
@@ -27,22 +28,36 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <AppText color="textSecondary" style={styles.text}>
         {message}
       </AppText>
-      {children}
+      {children !== undefined && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
 
+/** Positions an `EmptyState` that is the only content under a header. */
+export function EmptyScreenBody({ children }: { children: ReactNode }): ReactElement {
+  return <ScrollView contentContainerStyle={styles.screen}>{children}</ScrollView>;
+}
+
+interface QueryErrorStateProps {
+  onRetry: () => void;
+  /** Draws a card among other content, instead of the body of a screen. */
+  isInline?: boolean;
+}
+
 /** Takes the place of content whose query failed. */
-export function QueryErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
+export function QueryErrorState({ onRetry, isInline = false }: QueryErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  const Container = isInline ? Card : EmptyScreenBody;
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      title={t('common.loadFailed')}
-      message={t('common.loadFailedHint')}
-    >
-      <Button label={t('common.tryAgain')} variant="tinted" isCompact onPress={onRetry} />
-    </EmptyState>
+    <Container>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('common.loadFailed')}
+        message={t('common.loadFailedHint')}
+      >
+        <Button label={t('common.tryAgain')} variant="tinted" isCompact onPress={onRetry} />
+      </EmptyState>
+    </Container>
   );
 }
 
@@ -54,5 +69,11 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   title: { marginTop: SPACING.sm },
+  action: { maxWidth: '100%', marginTop: SPACING.sm },
+  screen: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 3 * SPACING.xxl,
+    paddingBottom: SPACING.xxl,
+  },
   text: { maxWidth: 300, textAlign: 'center' },
 });

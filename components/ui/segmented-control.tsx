@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { useContentWidth } from '@/hooks/use-content-width';
 import { useTheme } from '@/hooks/use-theme';
+import { useTotalFontScale } from '@/hooks/use-total-font-scale';
 
 import { AppText } from './app-text';
+import { estimateTextWidth } from './text-style';
 import { Touchable } from './touchable';
 
 const THUMB_INSET = 3;
@@ -26,6 +29,11 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const thumbStyle = { backgroundColor: colors.thumb, boxShadow: `0 1px 4px ${colors.shadow}` };
+  const labelWidths = options.map((option) => estimateTextWidth(getOptionLabel(option), 'label'));
+  // Where equal segments would wrap a label, each takes the width of its own.
+  const areSegmentsEqual =
+    Math.max(...labelWidths) * useTotalFontScale() <=
+    useContentWidth() / options.length - 2 * THUMB_INSET;
   return (
     <View
       role="radiogroup"
@@ -38,7 +46,7 @@ export function SegmentedControl<Value extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={styles.segment}
+          style={[styles.segment, areSegmentsEqual && styles.equalSegment]}
         >
           <View style={[styles.thumb, option === value && thumbStyle]}>
             <AppText
@@ -64,6 +72,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     padding: THUMB_INSET,
   },
+  equalSegment: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

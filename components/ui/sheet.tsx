@@ -68,7 +68,7 @@ function SheetPanel({ title, subtitle, onClose, children, footer }: SheetProps):
         >
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header} collapsable={false}>
-              <View style={[styles.handle, { backgroundColor: colors.border }]} />
+              <View style={[styles.handle, { backgroundColor: colors.control }]} />
               <View style={styles.titleRow}>
                 <AppText
                   variant="title"
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   frame: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   header: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
-  handle: { width: 40, height: 5, borderRadius: 3, alignSelf: 'center' },
+  handle: { width: 40, height: 5, borderRadius: 3, alignSelf: 'center', opacity: 0.4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
   scroll: { flexGrow: 0 },

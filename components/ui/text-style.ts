@@ -12,6 +12,8 @@ import type { Theme } from '@/hooks/use-theme';
 
 /** An upper estimate of a figure's mean glyph width, as a fraction of the font size. */
 const GLYPH_WIDTH_RATIO = 0.6;
+/** The same for words, whose spaces and narrow letters lower the mean. */
+const LETTER_WIDTH_RATIO = 0.57;
 
 export interface TextAppearance {
   variant?: TextVariant;
@@ -22,6 +24,11 @@ export interface TextAppearance {
 /** Estimates the width of `text` in points, at a scale of 1. */
 export function estimateTextWidth(text: string, variant: TextVariant): number {
   return text.length * GLYPH_WIDTH_RATIO * TEXT_VARIANTS[variant].fontSize;
+}
+
+/** A closer estimate than `estimateTextWidth` for text that is mostly letters and may wrap. */
+export function estimateWordsWidth(text: string, variant: TextVariant): number {
+  return text.length * LETTER_WIDTH_RATIO * TEXT_VARIANTS[variant].fontSize;
 }
 
 /** Applies the user's font family and scale. It sets no line height, which text inputs mishandle. */

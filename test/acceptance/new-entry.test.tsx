@@ -156,7 +156,7 @@ describe('fields', () => {
     ];
     await renderNewEntry({ Amount: '', Description: 'sa' }, { entries });
 
-    await pressButton('Use Salary');
+    await pressButton('Use Salary $2,450.00');
 
     expect(screen.getByRole('radio', { name: 'Receivable' })).toBeChecked();
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('2,450.00');
