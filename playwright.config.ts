@@ -24,5 +24,9 @@ export default defineConfig({
   },
   webServer: previewUrl
     ? undefined
-    : { command: `node scripts/expo.mjs serve dev/dist --port ${PORT}`, port: PORT },
+    : {
+        command: `node scripts/expo.mjs serve dev/dist --port ${PORT}`,
+        port: PORT,
+        cwd: __dirname,
+      },
 });

@@ -7,8 +7,9 @@ const DAY_FIRST_REGION = {
   paperSize: 'a4',
 } as const;
 
-/** One typical region for each language. English keeps the fake's defaults. */
+/** One typical region for each language. Absent values are the fake's defaults. */
 const SAMPLE_LOCALES: Record<string, Partial<DeviceLocale>> = {
+  en: { uses24HourClock: false },
   pt: { ...DAY_FIRST_REGION, language: 'pt', currencySymbol: 'R$' },
   es: { ...DAY_FIRST_REGION, language: 'es', currencySymbol: '€', firstWeekday: 1 },
   id: { ...DAY_FIRST_REGION, language: 'id', currencySymbol: 'Rp' },

@@ -8,7 +8,7 @@ import { buildWidget } from '@/widget/build-widget';
 import { DayDot, type DayProps } from '@/widget/day-cell';
 import { buildEmptyWidgetState } from '@/widget/widget-state';
 
-const WIDGET_SIZE = { width: 350, height: 304 };
+const WIDGET_SIZE = { width: Math.min(350, window.innerWidth - 32), height: 304 };
 
 interface WidgetProps {
   style?: Record<string, string | number>;

@@ -18,8 +18,8 @@ export const test = base.extend({
   },
 });
 
-/** Swipes with a finger. A mouse drag would also press the element. */
-export async function swipeHorizontally(page: Page, locator: Locator, distance: number) {
+/** Moves a finger and leaves it on the screen. A mouse drag would also press the element. */
+export async function dragHorizontally(page: Page, locator: Locator, distance: number) {
   const box = (await locator.boundingBox())!;
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   const session = await page.context().newCDPSession(page);
@@ -28,6 +28,11 @@ export async function swipeHorizontally(page: Page, locator: Locator, distance: 
     const touchPoints = [{ ...start, x: start.x + (distance * step) / 10 }];
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
+  return session;
+}
+
+export async function swipeHorizontally(page: Page, locator: Locator, distance: number) {
+  const session = await dragHorizontally(page, locator, distance);
   // Without a rest the finger starts a fling, and Chromium uses the next tap to stop it.
   await page.waitForTimeout(150);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
