@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '@/app/app';
-import { LOGO_SVG } from '@/constants/logo-svg';
 import { MAX_CONTENT_WIDTH } from '@/constants/theme';
 import type { Services } from '@/lib/services';
 
@@ -12,12 +11,6 @@ import { WidgetPreview } from './widget-preview';
 
 // Phones draw no outline around a focused text field.
 document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
-
-// Without an icon, the browser requests /favicon.ico and logs its absence as an error.
-document.head.insertAdjacentHTML(
-  'beforeend',
-  `<link rel="icon" href="data:image/svg+xml,${encodeURIComponent(LOGO_SVG)}">`,
-);
 
 const parameters = new URLSearchParams(window.location.search);
 
