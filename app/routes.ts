@@ -2,14 +2,14 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CalendarDate, DateRange } from '@/lib/dates/calendar-date';
+import type { InitialSearch } from '@/hooks/use-search-form';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { EntryDraft } from '@/lib/entries/entry-draft';
-import type { StatusFilter } from '@/lib/entries/entry-filter';
 
 export type TabParams = {
   Month: undefined;
   Year: undefined;
-  Search: (DateRange & { status: StatusFilter }) | undefined;
+  Search: InitialSearch | undefined;
   Settings: undefined;
 };
 

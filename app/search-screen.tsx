@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { SearchPanel } from '@/components/reports/search-panel';
+import { SearchPanel } from '@/components/search/search-panel';
 import { Screen } from '@/components/ui/screen';
 
 import type { TabScreenProps } from './routes';

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { useCountOptions } from '@/hooks/use-count-options';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useToday } from '@/hooks/use-runtime';
 import { formatBackupAge } from '@/lib/backup/backup-age';
@@ -15,7 +14,6 @@ export function BackupStatusCard({ status }: { status: BackupStatus }): ReactEle
   const { entryCount, lastBackupAt, backupOutdatedAt } = status;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const buildCountOptions = useCountOptions();
   const today = useToday();
 
   function describeStatus(): string {
@@ -23,10 +21,10 @@ export function BackupStatusCard({ status }: { status: BackupStatus }): ReactEle
       return t('backup.status.empty');
     }
     if (lastBackupAt === null) {
-      return t('backup.status.onlyHere', buildCountOptions(entryCount));
+      return t('backup.status.onlyHere', formatter.buildCountOptions(entryCount));
     }
     if (backupOutdatedAt === null) {
-      return t('backup.status.current', buildCountOptions(entryCount));
+      return t('backup.status.current', formatter.buildCountOptions(entryCount));
     }
     return t('backup.status.outdated', {
       date: formatter.formatNearDate(toCalendarDate(new Date(backupOutdatedAt)), today),

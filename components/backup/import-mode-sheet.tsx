@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RadioCard } from '@/components/ui/radio-card';
-import { useCountOptions } from '@/hooks/use-count-options';
 import { useFormatter } from '@/hooks/use-formatter';
 import { MAX_ENTRY_COUNT } from '@/lib/entries/entry';
 import { mergeBackup, replaceWithBackup, type ImportPreview } from '@/lib/store/import-actions';
@@ -20,7 +19,6 @@ export function ImportModeSheet({ preview, onClose }: ImportModeSheetProps): Rea
   const { backup, storedCount, newCount } = preview;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const buildCountOptions = useCountOptions();
   const hasStoredEntries = storedCount > 0;
   const [mode, setMode] = useState<'merge' | 'replace'>(hasStoredEntries ? 'merge' : 'replace');
   const exceedsEntryLimit = storedCount + newCount > MAX_ENTRY_COUNT;
@@ -30,10 +28,10 @@ export function ImportModeSheet({ preview, onClose }: ImportModeSheetProps): Rea
       return t('backup.merge.overLimit', { maxEntryCount: formatter.formatCount(MAX_ENTRY_COUNT) });
     }
     const skippedCount = backup.entries.length - newCount;
-    const added = t('backup.entryCount', buildCountOptions(newCount));
+    const added = t('entries.count', formatter.buildCountOptions(newCount));
     return skippedCount === 0
       ? t('backup.merge.addsAll', { added })
-      : t('backup.merge.addsSome', { added, ...buildCountOptions(skippedCount) });
+      : t('backup.merge.addsSome', { added, ...formatter.buildCountOptions(skippedCount) });
   }
 
   const importActions = {
@@ -41,7 +39,7 @@ export function ImportModeSheet({ preview, onClose }: ImportModeSheetProps): Rea
     replace: replaceWithBackup,
   };
   const replaceConfirmation: DialogContent = {
-    title: t('backup.replace.confirmTitle', buildCountOptions(storedCount)),
+    title: t('backup.replace.confirmTitle', formatter.buildCountOptions(storedCount)),
     message: t('backup.replace.confirmMessage'),
     confirmLabel: t('backup.replace.confirm'),
     cancelLabel: t('common.cancel'),
@@ -65,7 +63,7 @@ export function ImportModeSheet({ preview, onClose }: ImportModeSheetProps): Rea
         label={t('backup.replace.label')}
         detail={
           hasStoredEntries
-            ? t('backup.replace.erases', buildCountOptions(storedCount))
+            ? t('backup.replace.erases', formatter.buildCountOptions(storedCount))
             : t('backup.replace.restores')
         }
         isSelected={mode === 'replace'}

@@ -8,7 +8,6 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/theme';
-import { useCountOptions } from '@/hooks/use-count-options';
 import { useExclusiveAction } from '@/hooks/use-exclusive-action';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -55,7 +54,7 @@ export function ImportSheet({
 }: ImportSheetProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const buildCountOptions = useCountOptions();
+  const formatter = useFormatter();
   const { runExclusive } = useExclusiveAction();
   const [isImporting, setIsImporting] = useState(false);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
@@ -69,7 +68,9 @@ export function ImportSheet({
       const addedCount = await importBackup(runtime, backup, setProgress);
       onClose();
       runtime.services.systemUi.playLightHaptic();
-      showToast(runtime, { message: t('backup.import.done', buildCountOptions(addedCount)) });
+      showToast(runtime, {
+        message: t('backup.import.done', formatter.buildCountOptions(addedCount)),
+      });
     } catch (error) {
       setIsImporting(false);
       setProgress(null);
@@ -91,7 +92,7 @@ export function ImportSheet({
     <Sheet
       title={t('backup.import.title')}
       subtitle={t('backup.import.summary', {
-        ...buildCountOptions(backup.entries.length),
+        ...formatter.buildCountOptions(backup.entries.length),
         date: getBackupDate(backup),
       })}
       onClose={closeIfIdle}

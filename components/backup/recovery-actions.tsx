@@ -12,7 +12,7 @@ import { openDatabase, openEmptyDatabase } from '@/lib/store/open-database';
 
 import { ImportSheet } from './import-sheet';
 
-/** The ways past a damaged database. Its file is renamed only after a confirmation. */
+/** Recovery actions for a damaged database. Its file is renamed only after a confirmation. */
 export function RecoveryActions(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();

@@ -9,6 +9,7 @@ import { getDayOfMonth } from '@/lib/dates/calendar-date';
 import {
   countLeadingDays,
   DAYS_PER_WEEK,
+  GRID_WEEK_COUNT,
   getMonthOf,
   getMonthRange,
 } from '@/lib/dates/calendar-month';
@@ -17,7 +18,6 @@ import type { MiniMonthView } from '@/lib/store/year-view';
 import { DOT_COLORS } from './marker-dots';
 import { buildMarkerPaths, listColumnDays } from './mini-month-layout';
 
-const WEEK_COUNT = 6;
 /** Fractions of the cell width. */
 const CELL_HEIGHT_RATIO = 1.3;
 const FONT_SIZE_RATIO = 0.56;
@@ -53,7 +53,7 @@ export function MiniMonthDays({
     cellHeight,
     leadingDayCount: countLeadingDays(view.month, firstWeekday),
   };
-  const height = WEEK_COUNT * cellHeight + BOTTOM_OVERFLOW;
+  const height = GRID_WEEK_COUNT * cellHeight + BOTTOM_OVERFLOW;
   const dayCount = getDayOfMonth(getMonthRange(view.month).to);
   const isCurrentMonth = view.month === getMonthOf(today);
   const paths = buildMarkerPaths(view.days, grid, today, isCurrentMonth);

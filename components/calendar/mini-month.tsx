@@ -38,7 +38,7 @@ function describeMonth(
   const pastTotals = computePeriodTotals(days.filter((day) => day.date < today));
   const overdueCount = pastTotals.entryCount - pastTotals.settledCount;
   const details = [
-    t('entries.count', { count: totals.entryCount }),
+    t('entries.count', formatter.buildCountOptions(totals.entryCount)),
     ...(overdueCount > 0 ? [t('calendar.overdueCount', { count: overdueCount })] : []),
     t('year.monthNet', { amount: formatter.formatSignedMoney(totals.forecastNetCents) }),
   ];

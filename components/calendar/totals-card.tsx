@@ -12,6 +12,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { useTotalFontScale } from '@/hooks/use-total-font-scale';
 import type { PeriodTotals } from '@/lib/forecast/period-totals';
 
+import { ForecastHeadline } from './forecast-headline';
 import { MarkerDots } from './marker-dots';
 
 const BREAKDOWN = [
@@ -41,24 +42,17 @@ export function TotalsCard({ totals, labelSet, children }: TotalsCardProps): Rea
   const isSingleColumn = Math.max(...amountWidths) * useTotalFontScale() > figureWidth / 2;
   return (
     <Card style={styles.card}>
-      <View style={styles.headline}>
-        <View accessible>
-          <AppText variant="overline" color="textSecondary">
-            {t('calendar.totals.forecastNet')}
-          </AppText>
-          <AppText testID="total-forecast-net" variant="figure" fitWidth={figureWidth}>
-            {formatter.formatSignedMoney(totals.forecastNetCents)}
-          </AppText>
-        </View>
-        <View accessible style={styles.openNet}>
-          <AppText variant="caption" color="textSecondary">
-            {t('calendar.totals.openNet')}
-          </AppText>
-          <AppText testID="total-open-net" weight="bold" fitWidth={figureWidth}>
-            {formatter.formatSignedMoney(totals.openNetCents)}
-          </AppText>
-        </View>
-      </View>
+      <ForecastHeadline
+        testID="total-forecast-net"
+        forecastNetCents={totals.forecastNetCents}
+        figureWidth={figureWidth}
+        secondary={{
+          testID: 'total-open-net',
+          label: t('calendar.totals.openNet'),
+          text: formatter.formatSignedMoney(totals.openNetCents),
+        }}
+        style={styles.headline}
+      />
       {children}
       <View style={[styles.breakdown, { backgroundColor: colors.inset }]}>
         {BREAKDOWN.map(({ field, dot, testID }) => (
@@ -86,14 +80,7 @@ export function TotalsCard({ totals, labelSet, children }: TotalsCardProps): Rea
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.lg },
-  headline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: SPACING.md,
-    paddingHorizontal: SPACING.sm,
-  },
-  openNet: { flexGrow: 1, alignItems: 'flex-end', paddingBottom: SPACING.xs },
+  headline: { paddingHorizontal: SPACING.sm },
   breakdown: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,6 +9,8 @@ import { useContentWidth } from '@/hooks/use-content-width';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { YearView } from '@/lib/store/year-view';
 
+import { ForecastHeadline } from './forecast-headline';
+
 /** The year's forecast net and on-time record, or a notice that it has no entries. */
 export function YearSummary({ view }: { view: YearView }): ReactElement {
   const { t } = useTranslation();
@@ -31,29 +33,22 @@ export function YearSummary({ view }: { view: YearView }): ReactElement {
   }
 
   return (
-    <View style={[styles.row, styles.figureRow]}>
-      <View accessible>
-        <AppText variant="overline" color="textSecondary">
-          {t('calendar.totals.forecastNet')}
-        </AppText>
-        <AppText testID="year-forecast-net" variant="figure" fitWidth={contentWidth}>
-          {formatter.formatSignedMoney(totals.forecastNetCents)}
-        </AppText>
-      </View>
-      {onTimeRecord && (
-        <View accessible style={styles.record}>
-          <AppText variant="caption" color="textSecondary">
-            {t('year.onTime')}
-          </AppText>
-          <AppText testID="on-time-record" weight="bold">
-            {t('year.onTimeRatio', {
-              onTimeCount: formatter.formatCount(onTimeRecord.onTimeCount),
-              dueCount: formatter.formatCount(onTimeRecord.dueCount),
-            })}
-          </AppText>
-        </View>
-      )}
-    </View>
+    <ForecastHeadline
+      testID="year-forecast-net"
+      forecastNetCents={totals.forecastNetCents}
+      figureWidth={contentWidth}
+      secondary={
+        onTimeRecord && {
+          testID: 'on-time-record',
+          label: t('year.onTime'),
+          text: t('year.onTimeRatio', {
+            onTimeCount: formatter.formatCount(onTimeRecord.onTimeCount),
+            dueCount: formatter.formatCount(onTimeRecord.dueCount),
+          }),
+        }
+      }
+      style={styles.row}
+    />
   );
 }
 
@@ -67,6 +62,4 @@ const styles = StyleSheet.create({
   },
   emptyRow: { alignItems: 'center' },
   emptyTexts: { flex: 1 },
-  figureRow: { flexWrap: 'wrap', alignItems: 'flex-end' },
-  record: { flexGrow: 1, alignItems: 'flex-end', paddingBottom: SPACING.xs },
 });

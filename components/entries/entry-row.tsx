@@ -109,6 +109,8 @@ function EntryRowContent({ entry, caption }: EntryRowProps): ReactElement {
       <Touchable
         role="checkbox"
         aria-checked={isPaid}
+        // Tells apart the entries of a series, which share a description.
+        accessibilityHint={dateText}
         aria-label={t(`entries.markPaid.${entry.type}`, { description: entry.description })}
         onPress={() => void togglePaid(runtime, entry)}
         style={styles.checkbox}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
@@ -7,6 +7,7 @@ import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useCloseScreen } from '@/hooks/use-close-screen';
+import { useFocusedFieldScroll } from '@/hooks/use-focused-field-scroll';
 
 interface FormLayoutProps {
   title: string;
@@ -27,6 +28,7 @@ export function FormLayout({
   onSave,
   children,
 }: FormLayoutProps): ReactElement {
+  const { scrollViewProps, contentProps } = useFocusedFieldScroll();
   const closeScreen = useCloseScreen();
   return (
     <Screen
@@ -43,9 +45,11 @@ export function FormLayout({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
+        {...scrollViewProps}
       >
-        {children}
+        <View {...contentProps} style={styles.content}>
+          {children}
+        </View>
       </ScrollView>
     </Screen>
   );

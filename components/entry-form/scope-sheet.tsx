@@ -35,15 +35,17 @@ export function ScopeSheet({
     const entries = selectEntriesInScope(series.entries, entry, scope);
     const paidCount = entries.filter(({ status }) => status === 'paid').length;
     const paidText =
-      paidCount > 0 ? t('form.scope.paidCount', { count: paidCount }) : t('form.scope.nonePaid');
+      paidCount > 0
+        ? t(`form.scope.${entry.type}.paidCount`, { count: paidCount })
+        : t(`form.scope.${entry.type}.nonePaid`);
     if (scope !== 'one') {
-      return `${t('entries.count', { count: entries.length })}, ${paidText}`;
+      return `${t('entries.count', formatter.buildCountOptions(entries.length))}, ${paidText}`;
     }
     const text = t('form.scope.only', {
       label: formatSeriesLabel(entry),
       date: formatter.formatNearDate(entry.dueDate, today),
     });
-    return paidCount > 0 ? `${text}, ${t('form.scope.isPaid')}` : text;
+    return paidCount > 0 ? `${text}, ${t(`form.scope.${entry.type}.isPaid`)}` : text;
   }
 
   return (

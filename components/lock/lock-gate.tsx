@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { PressGuardContext } from '@/components/ui/touchable';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useAppState, useRuntime } from '@/hooks/use-runtime';
 import { isContentVisible, retryUnlock, startLockController } from '@/lib/store/lock-controller';
@@ -46,6 +47,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
     setWasUnlocked(true);
   }
 
+  const isPressAllowed = useCallback(
+    () => runtime.store.getState().lockStatus === 'unlocked',
+    [runtime],
+  );
+
   useEffect(() => startLockController(runtime), [runtime]);
 
   return (
@@ -57,7 +63,9 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
         style={[styles.content, !isVisible && styles.hidden]}
       >
         {/* Before the first unlock there is no state to keep, so a refusal unloads the entries. */}
-        {(wasUnlocked || !isRefused) && children}
+        {(wasUnlocked || !isRefused) && (
+          <PressGuardContext value={isPressAllowed}>{children}</PressGuardContext>
+        )}
       </View>
       {isLocked && <UnlockRequest isRefused={isRefused} />}
       {!isLocked && !isVisible && <LockScreen />}

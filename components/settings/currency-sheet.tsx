@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Field } from '@/components/ui/field';
-import { Input } from '@/components/ui/input';
+import { Input, type InputProps } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -20,10 +20,30 @@ import type { SettingsSheetProps } from './value-row';
 
 const COMMON_SYMBOLS = ['$', '€', '£', 'R$', 'Rp', '¥', '₹', 'S/', 'Q', 'Bs'];
 
+/**
+ * Holds its own text. State above a sheet reaches it one commit late, and React Native would write
+ * the old text back into a controlled input on every keystroke.
+ */
+function SymbolInput({ value, onChangeText, ...inputProps }: InputProps): ReactElement {
+  const [text, setText] = useState(value);
+  return (
+    <Input
+      {...inputProps}
+      value={text}
+      onChangeText={(nextText) => {
+        setText(nextText);
+        onChangeText(nextText);
+      }}
+    />
+  );
+}
+
 export function CurrencySheet({ onClose }: SettingsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { moneyFormat } = useFormatter();
   const [text, setText] = useState(moneyFormat.currencySymbol);
+  // Choosing a common symbol remounts the input with that text.
+  const [selectionCount, setSelectionCount] = useState(0);
   const { saveError, saveChanges } = useSettingsSave(onClose);
   const currencySymbol = text.trim();
   const symbolError = findCurrencySymbolError(currencySymbol);
@@ -57,7 +77,8 @@ export function CurrencySheet({ onClose }: SettingsSheetProps): ReactElement {
               })
         }
       >
-        <Input
+        <SymbolInput
+          key={selectionCount}
           aria-label={t('settings.currency.field')}
           value={text}
           placeholder={t('settings.currency.none')}
@@ -81,7 +102,10 @@ export function CurrencySheet({ onClose }: SettingsSheetProps): ReactElement {
         columnCount={5}
         value={currencySymbol}
         getOptionLabel={String}
-        onChange={setText}
+        onChange={(symbol) => {
+          setText(symbol);
+          setSelectionCount(selectionCount + 1);
+        }}
       />
       <AppText variant="caption" color="textSecondary">
         {t('settings.currency.hint')}

@@ -10,7 +10,7 @@ interface ValueRowContent extends ListRowContent {
   value?: string;
 }
 
-/** A row that shows its current value and leads somewhere else. */
+/** A row that shows its current value and opens a screen or a sheet. */
 export function ValueRow({
   value,
   ...rowProps

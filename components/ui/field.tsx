@@ -1,5 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -16,6 +23,13 @@ interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message !== undefined && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (message === undefined) {
     return null;
   }

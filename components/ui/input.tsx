@@ -4,6 +4,7 @@ import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
 
 import { SPACING } from '@/constants/theme';
 import { MAX_TOTAL_FONT_SCALE } from '@/constants/typography';
+import { useAppState } from '@/hooks/use-runtime';
 import { useTheme } from '@/hooks/use-theme';
 
 import { buildTextStyle, type TextAppearance } from './text-style';
@@ -23,6 +24,8 @@ export function Input({
   ...inputProps
 }: InputProps): ReactElement {
   const theme = useTheme();
+  // A hardware keyboard could otherwise reach the field under the Lock gate.
+  const isUnlocked = useAppState((state) => state.lockStatus === 'unlocked');
   return (
     <MaskInput
       placeholderTextColor={theme.colors.textSecondary}
@@ -31,6 +34,7 @@ export function Input({
       keyboardAppearance={theme.colorScheme}
       maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE / theme.fontScale}
       autoComplete="off"
+      readOnly={!isUnlocked}
       {...inputProps}
       onChangeText={(maskedText) => onChangeText(maskedText)}
       style={[styles.input, buildTextStyle(theme, appearance), style]}

@@ -17,7 +17,8 @@ export type CalendarMonth = string;
 export type Weekday = number;
 
 export const DAYS_PER_WEEK = 7;
-const GRID_DAY_COUNT = 6 * DAYS_PER_WEEK;
+export const GRID_WEEK_COUNT = 6;
+const GRID_DAY_COUNT = GRID_WEEK_COUNT * DAYS_PER_WEEK;
 
 export function getMonthOf(date: CalendarDate): CalendarMonth {
   return date.slice(0, 7);

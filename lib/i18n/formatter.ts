@@ -12,6 +12,8 @@ export interface Formatter {
   formatSignedMoney(cents: Cents): string;
   abbreviateSignedAmount(cents: Cents): string;
   formatCount(count: number): string;
+  /** Builds i18next options in which `count` selects the plural and `formattedCount` is shown. */
+  buildCountOptions(count: number): { count: number; formattedCount: string };
   formatDate(date: CalendarDate, style: DateStyle): string;
   formatDateTitle(date: CalendarDate, style: DateStyle): string;
   /** `Jan 18`, with the year only when it differs from that of `today`. */
@@ -20,13 +22,15 @@ export interface Formatter {
 
 export function createFormatter(language: Language, moneyFormat: MoneyFormat): Formatter {
   const { decimalSeparator } = moneyFormat;
+  const formatCount = (count: number): string =>
+    String(count).replace(/\B(?=(\d{3})+$)/g, getGroupSeparator(decimalSeparator));
   return {
     moneyFormat,
     formatMoney: (cents) => formatMoney(cents, moneyFormat),
     formatSignedMoney: (cents) => formatSignedMoney(cents, moneyFormat),
     abbreviateSignedAmount: (cents) => abbreviateSignedAmount(cents, decimalSeparator),
-    formatCount: (count) =>
-      String(count).replace(/\B(?=(\d{3})+$)/g, getGroupSeparator(decimalSeparator)),
+    formatCount,
+    buildCountOptions: (count) => ({ count, formattedCount: formatCount(count) }),
     formatDate: (date, style) => formatDate(date, style, language),
     formatDateTitle: (date, style) => formatDateTitle(date, style, language),
     formatNearDate: (date, today) =>

@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDraft, buildEntry } from '@/test/support/builders';
 import { leaveApp, returnToApp } from '@/test/support/lifecycle';
-import { fillField, pressButton, pressByTestId, renderApp, waitForIdle } from '@/test/support/render-app';
+import {
+  fillField,
+  pressButton,
+  pressByTestId,
+  renderApp,
+  waitForIdle,
+} from '@/test/support/render-app';
 import { readEntries } from '@/test/support/test-runtime';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -51,7 +57,13 @@ test('"Mark as paid" does not act at an unlock days later', async () => {
     entries: [entry],
     configure({ authenticator, notifier }) {
       authenticator.outcome = 'pending';
-      const content = { title: '', body: '', entryId: entry.id, entryType: entry.type, dueDate: entry.dueDate };
+      const content = {
+        title: '',
+        body: '',
+        entryId: entry.id,
+        entryType: entry.type,
+        dueDate: entry.dueDate,
+      };
       notifier.emitResponse({ action: 'mark-paid', content });
     },
   });

@@ -13,6 +13,7 @@ import {
   renderApp,
   waitForIdle,
 } from '@/test/support/render-app';
+import { readEntries } from '@/test/support/test-runtime';
 
 test('a pending import survives the lock, and Back under the gate', async () => {
   const { services } = await renderApp();
@@ -47,4 +48,27 @@ test('a toast waits for the unlock', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('Rent marked as paid')).toBeOnTheScreen();
+});
+
+test('a key press on a control under the gate does nothing', async () => {
+  const app = await renderApp({ entries: [buildEntry()] });
+  const checkbox = screen.getByRole('checkbox', { name: 'Mark Rent as paid' });
+  app.services.authenticator.outcome = 'cancel';
+  await returnAfter(app.services, 30_000);
+
+  // Android reports Enter on a focused view as a click, whatever its pointerEvents.
+  await act(async () => checkbox.props.onClick({ nativeEvent: {} }));
+  await waitForIdle();
+
+  expect(await readEntries(app)).toMatchObject([{ status: 'open' }]);
+});
+
+test('a text field under the gate is read-only', async () => {
+  const { services } = await renderApp();
+  await pressButton('Add entry');
+  services.authenticator.outcome = 'cancel';
+
+  await returnAfter(services, 30_000);
+
+  expect(screen.getByLabelText('Description', HIDDEN)).toHaveProp('readOnly', true);
 });

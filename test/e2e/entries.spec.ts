@@ -79,3 +79,14 @@ test('an entry survives a reload', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: /^Dentist/ })).toBeVisible();
 });
+
+test('the focused field scrolls into view when the keyboard shrinks the form', async ({ page }) => {
+  await page.goto('/?scenario=empty');
+  await page.getByTestId('add-entry').tap();
+  const noteField = page.getByLabel('Note', { exact: true });
+  await noteField.tap();
+
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  await expect(noteField).toBeInViewport({ ratio: 1 });
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EntryList } from '@/components/entries/entry-list';
+import { ExportButtons } from '@/components/reports/export-buttons';
 import { QueryErrorState } from '@/components/ui/empty-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
@@ -12,7 +13,6 @@ import { useSearchResults } from '@/hooks/use-search-results';
 import type { Entry } from '@/lib/entries/entry';
 
 import { EntryFilters } from './entry-filters';
-import { ExportButtons } from './export-buttons';
 import { PeriodFields } from './period-fields';
 import { SearchBar } from './search-bar';
 import { SearchSummary } from './search-summary';
@@ -27,10 +27,6 @@ export function SearchPanel({ initialSearch }: { initialSearch?: InitialSearch }
   const { view, hasError, retry, loadMoreRows } = useSearchResults(form.filter);
   const hasPeriodError = Object.values(form.periodErrors).some(Boolean);
   const hasResults = view !== undefined && view.entries.length > 0 && !hasError && !hasPeriodError;
-
-  function describeCount(count: number): string {
-    return t('entries.count', { count, replace: { count: formatter.formatCount(count) } });
-  }
 
   // An element, not a component: the list would remount a new component and blur its inputs.
   const listHeader = (
@@ -49,7 +45,11 @@ export function SearchPanel({ initialSearch }: { initialSearch?: InitialSearch }
         )}
       </View>
       <ExportButtons filter={hasResults ? form.filter : null} />
-      {hasResults && <SectionHeader title={describeCount(view.totals.entryCount)} />}
+      {hasResults && (
+        <SectionHeader
+          title={t('entries.count', formatter.buildCountOptions(view.totals.entryCount))}
+        />
+      )}
     </View>
   );
 

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
 import { TotalsCard } from '@/components/calendar/totals-card';
+import { RunningNetChart } from '@/components/reports/running-net-chart';
 import type { SearchView } from '@/lib/store/search-view';
-
-import { RunningNetChart } from './running-net-chart';
 
 function SearchTotalsContent({ view }: { view: SearchView }): ReactElement {
   const { totals, runningNet, filter } = view;
