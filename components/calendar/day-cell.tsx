@@ -1,13 +1,12 @@
-import type { TFunction } from 'i18next';
+import type { i18n as I18n } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useToday } from '@/hooks/use-runtime';
+import { useRuntime, useToday } from '@/hooks/use-runtime';
 import { createThemedStyles } from '@/hooks/use-theme';
 import {
   getDayMarker,
@@ -20,14 +19,27 @@ import { DayNumber } from './day-number';
 import { MarkerDots } from './marker-dots';
 import type { GridCellProps } from './month-grid';
 
-function listCountLabels(summary: DaySummary, t: TFunction): string[] {
-  return (['openPayableCount', 'openReceivableCount', 'settledCount'] as const)
-    .filter((field) => summary[field] > 0)
-    .map((field) => t(`calendar.day.${field}`, { count: summary[field] }));
+const COUNT_FIELDS = ['openPayableCount', 'openReceivableCount', 'settledCount'] as const;
+
+/** A grid repeats the same few phrases, and a plural lookup is the slowest part of a cell. */
+const countLabelCache = new Map<string, string>();
+
+function getCountLabel(field: (typeof COUNT_FIELDS)[number], count: number, i18n: I18n): string {
+  const key = `${i18n.language} ${field} ${count}`;
+  const label = countLabelCache.get(key) ?? i18n.t(`calendar.day.${field}`, { count });
+  countLabelCache.set(key, label);
+  return label;
+}
+
+function listCountLabels(summary: DaySummary, i18n: I18n): string[] {
+  return COUNT_FIELDS.filter((field) => summary[field] > 0).map((field) =>
+    getCountLabel(field, summary[field], i18n),
+  );
 }
 
 export function DayCell({ date, summary, isOutsideMonth, onPress }: GridCellProps): ReactElement {
-  const { t } = useTranslation();
+  // A change of language re-renders the cell through its formatter.
+  const { i18n } = useRuntime();
   const styles = useStyles();
   const formatter = useFormatter();
   const today = useToday();
@@ -35,9 +47,9 @@ export function DayCell({ date, summary, isOutsideMonth, onPress }: GridCellProp
   const showsOpenNet = summary !== undefined && hasOpenEntries(summary) && !isOutsideMonth;
 
   const details = [
-    ...(date === today ? [t('calendar.day.today')] : []),
-    ...(summary ? listCountLabels(summary, t) : []),
-    ...(marker?.isOverdue ? [t('calendar.day.overdue')] : []),
+    ...(date === today ? [i18n.t('calendar.day.today')] : []),
+    ...(summary ? listCountLabels(summary, i18n) : []),
+    ...(marker?.isOverdue ? [i18n.t('calendar.day.overdue')] : []),
   ];
   const dateLabel = formatter.formatDateTitle(date, 'weekdayMonthDay');
 

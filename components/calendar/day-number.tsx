@@ -25,6 +25,21 @@ export function DayNumber({
 }: DayNumberProps): ReactElement {
   const styles = useStyles();
   const plainColor = isOutsideMonth ? 'textSecondary' : 'text';
+  const hasCircle = isFilled || ringColor !== undefined;
+  const number = (
+    <AppText
+      weight={isOutsideMonth ? 'regular' : 'medium'}
+      color={isFilled ? 'onAccent' : (ringColor ?? plainColor)}
+      maxScale={1.1}
+      style={!hasCircle && styles[`${size}Line`]}
+    >
+      {getDayOfMonth(date)}
+    </AppText>
+  );
+  // Most days need no circle, which saves a view in each of 42 cells.
+  if (!hasCircle) {
+    return number;
+  }
   return (
     <View
       testID={ringColor && `ring-${ringColor}`}
@@ -35,13 +50,7 @@ export function DayNumber({
         ringColor && styles[`${ringColor}Ring`],
       ]}
     >
-      <AppText
-        weight={isOutsideMonth ? 'regular' : 'medium'}
-        color={isFilled ? 'onAccent' : (ringColor ?? plainColor)}
-        maxScale={1.1}
-      >
-        {getDayOfMonth(date)}
-      </AppText>
+      {number}
     </View>
   );
 }
@@ -51,6 +60,8 @@ const useStyles = createThemedStyles((colors) =>
     circle: { alignItems: 'center', justifyContent: 'center' },
     small: { width: SMALL_SIZE, height: SMALL_SIZE, borderRadius: SMALL_SIZE / 2 },
     large: { width: LARGE_SIZE, height: LARGE_SIZE, borderRadius: LARGE_SIZE / 2 },
+    smallLine: { height: SMALL_SIZE, lineHeight: SMALL_SIZE },
+    largeLine: { height: LARGE_SIZE, lineHeight: LARGE_SIZE },
     filled: { backgroundColor: colors.accent },
     payableRing: { borderWidth: 1.75, borderColor: colors.payable },
     accentRing: { borderWidth: 1.75, borderColor: colors.accent },

@@ -2,10 +2,10 @@ import { createContext, memo, useMemo, type ComponentType, type ReactElement } f
 import { StyleSheet, View } from 'react-native';
 import type { CalendarProps } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
+import { useHorizontalSwipe } from '@/hooks/use-horizontal-swipe';
 import { useMonthAnnouncement } from '@/hooks/use-month-announcement';
 import { useRequiredContext } from '@/hooks/use-required-context';
 import { useAppState } from '@/hooks/use-runtime';
@@ -18,9 +18,6 @@ import {
 } from '@/lib/dates/calendar-month';
 import { formatWeekday } from '@/lib/dates/date-format';
 import type { DaySummary } from '@/lib/forecast/day-summary';
-
-const SWIPE_ACTIVATION_DISTANCE = 16;
-const MIN_SWIPE_DISTANCE = 48;
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
@@ -102,35 +99,24 @@ export const MonthGrid = memo(function MonthGrid({
     [month, cellComponent, onDayPress],
   );
   useMonthAnnouncement(month);
-  const swipeGesture = Gesture.Pan()
-    .withTestId('month-swipe')
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .onEnd(({ translationX }, isSuccess) => {
-      if (isSuccess && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
-        onSwipe(-Math.sign(translationX));
-      }
-    });
+  const swipeHandlers = useHorizontalSwipe(onSwipe);
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <View collapsable={false}>
-        <WeekdayHeader />
-        <GridContext value={config}>
-          <Calendar
-            initialDate={getFirstDateOf(month)}
-            firstDay={firstWeekday}
-            showSixWeeks
-            markedDates={markings}
-            dayComponent={GridDay}
-            customHeader={EmptyHeader}
-            theme={CALENDAR_THEME}
-            style={styles.calendar}
-          />
-        </GridContext>
-      </View>
-    </GestureDetector>
+    <View testID="month-grid" {...swipeHandlers}>
+      <WeekdayHeader />
+      <GridContext value={config}>
+        <Calendar
+          initialDate={getFirstDateOf(month)}
+          firstDay={firstWeekday}
+          showSixWeeks
+          markedDates={markings}
+          dayComponent={GridDay}
+          customHeader={EmptyHeader}
+          theme={CALENDAR_THEME}
+          style={styles.calendar}
+        />
+      </GridContext>
+    </View>
   );
 });
 

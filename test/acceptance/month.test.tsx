@@ -1,8 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { buildDraft, buildEntries, buildEntry } from '@/test/support/builders';
-import { swipeHorizontally } from '@/test/support/gestures';
 import { leaveApp, returnToApp } from '@/test/support/lifecycle';
 import {
   advanceTime,
@@ -11,6 +9,7 @@ import {
   pressButton,
   pressByTestId,
   renderApp,
+  waitForIdle,
 } from '@/test/support/render-app';
 import { failStatements, restoreStatements } from '@/test/support/statements';
 import { HOUSEHOLD } from '@/test/support/test-runtime';
@@ -18,6 +17,17 @@ import { setTimeZone } from '@/test/support/time-zone';
 
 function queryOverdueRing(date: string) {
   return within(screen.getByTestId(`day-cell-${date}`)).queryByTestId('ring-payable');
+}
+
+/** Calls the grid's responder handlers in the order that React Native does. */
+async function dragOnGrid(pageX: number, pageY: number) {
+  const { props } = screen.getByTestId('month-grid');
+  const end = { nativeEvent: { pageX, pageY } };
+  props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: 0, pageY: 0 } });
+  if (props.onMoveShouldSetResponderCapture(end)) {
+    await act(async () => props.onResponderRelease(end));
+  }
+  await waitForIdle();
 }
 
 function listGridDates(): string[] {
@@ -95,9 +105,17 @@ describe('navigation', () => {
   test('a swipe to the left shows the next month', async () => {
     await renderApp();
 
-    await swipeHorizontally(getByGestureTestId('month-swipe') as never, -120);
+    await dragOnGrid(-120, 10);
 
     expect(listGridDates()[0]).toBe('2027-01-31');
+  });
+
+  test('a mostly vertical drag keeps the month', async () => {
+    await renderApp();
+
+    await dragOnGrid(-60, 200);
+
+    expect(listGridDates()[0]).toBe('2026-12-27');
   });
 
   test('follows the month-end rollover on foreground', async () => {
