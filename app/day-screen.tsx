@@ -1,9 +1,10 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DaySummaryCard } from '@/components/entries/day-summary-card';
+import { EntryRow } from '@/components/entries/entry-row';
 import { SwipeableEntryRow } from '@/components/entries/swipeable-entry-row';
 import { Button } from '@/components/ui/button';
 import { EmptyScreenBody, EmptyState, QueryErrorState } from '@/components/ui/empty-state';
@@ -45,11 +46,17 @@ export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): React
     [date, today],
   );
   const { data: view, hasError, retry } = useQuery(loadView);
+  // Swipeable rows are slow to mount, so they replace plain ones after the first frame.
+  const [isListLoaded, setIsListLoaded] = useState(false);
   const addEntry = (): void => navigation.navigate('EntryForm', { dueDate: date });
 
   function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
     if (typeof item !== 'string') {
-      return <SwipeableEntryRow entry={item} />;
+      return isListLoaded ? (
+        <SwipeableEntryRow entry={item} />
+      ) : (
+        <EntryRow entry={item} caption="type" />
+      );
     }
     return (
       <View style={styles.section}>
@@ -75,6 +82,7 @@ export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): React
         <RecycledList
           data={buildListItems(view.entries)}
           renderItem={renderItem}
+          onLoad={() => setIsListLoaded(true)}
           keyExtractor={(item) => (typeof item === 'string' ? item : `${item.status}-${item.id}`)}
           getItemType={(item) => (typeof item === 'string' ? 'heading' : item.status)}
           ListHeaderComponent={<DaySummaryCard date={date} totals={view.totals} />}

@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useState } from 'react';
 
 import type { SqlReader } from '@/lib/storage/database';
@@ -17,7 +17,8 @@ interface QueryState<Data> {
 
 /**
  * Runs `load`, which must be memoized, and runs it again after each change to the data.
- * A screen that is out of focus waits until it is focused again.
+ * A tab that is not selected waits until it is. A screen under another one does not wait, so that
+ * it is current when it is revealed.
  */
 export function useQuery<Data>(
   load: QueryLoader<Data>,
@@ -25,6 +26,7 @@ export function useQuery<Data>(
 ): QueryState<Data> & { retry: () => void } {
   const runtime = useRuntime();
   const navigation = useContext(NavigationContext);
+  const routeKey = useContext(NavigationRouteContext)?.key;
   const [state, setState] = useState<QueryState<Data>>({ data: undefined, hasError: false });
 
   useEffect(() => {
@@ -51,10 +53,15 @@ export function useQuery<Data>(
       }
     }
 
+    function isUnselectedTab(): boolean {
+      const parent = navigation?.getState();
+      return parent?.type === 'tab' && parent.routes[parent.index]?.key !== routeKey;
+    }
+
     function refreshIfOutdated(): void {
       const { revision } = runtime.store.getState();
       const isOutdated = followsRevision && revision !== requestedRevision;
-      if (requestedRevision === undefined || (isOutdated && navigation?.isFocused() !== false)) {
+      if (requestedRevision === undefined || (isOutdated && !isUnselectedTab())) {
         requestedRevision = revision;
         void runQuery();
       }
@@ -68,7 +75,7 @@ export function useQuery<Data>(
       unsubscribeFromStore();
       removeFocusListener?.();
     };
-  }, [runtime, navigation, load, followsRevision]);
+  }, [runtime, navigation, routeKey, load, followsRevision]);
 
   const retry = useCallback(() => incrementRevision(runtime), [runtime]);
   return { ...state, retry };
