@@ -1,10 +1,9 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DaySummaryCard } from '@/components/entries/day-summary-card';
-import { EntryRow } from '@/components/entries/entry-row';
 import { SwipeableEntryRow } from '@/components/entries/swipeable-entry-row';
 import { Button } from '@/components/ui/button';
 import { EmptyScreenBody, EmptyState, QueryErrorState } from '@/components/ui/empty-state';
@@ -46,17 +45,11 @@ export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): React
     [date, today],
   );
   const { data: view, hasError, retry } = useQuery(loadView);
-  // Swipeable rows are slow to mount, so they replace plain ones after the first frame.
-  const [isListLoaded, setIsListLoaded] = useState(false);
   const addEntry = (): void => navigation.navigate('EntryForm', { dueDate: date });
 
   function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
     if (typeof item !== 'string') {
-      return isListLoaded ? (
-        <SwipeableEntryRow entry={item} />
-      ) : (
-        <EntryRow entry={item} caption="type" />
-      );
+      return <SwipeableEntryRow entry={item} />;
     }
     return (
       <View style={styles.section}>
@@ -82,7 +75,6 @@ export function DayScreen({ navigation, route }: StackScreenProps<'Day'>): React
         <RecycledList
           data={buildListItems(view.entries)}
           renderItem={renderItem}
-          onLoad={() => setIsListLoaded(true)}
           keyExtractor={(item) => (typeof item === 'string' ? item : `${item.status}-${item.id}`)}
           getItemType={(item) => (typeof item === 'string' ? 'heading' : item.status)}
           ListHeaderComponent={<DaySummaryCard date={date} totals={view.totals} />}
