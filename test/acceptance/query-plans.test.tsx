@@ -17,11 +17,11 @@ test.each<[string, () => Promise<void>]>([
   ['marking paid', () => pressByRole('checkbox', 'Mark Water as paid')],
 ])('no statement up to and including %s scans the entries', async (_, interact) => {
   const statements: ExecutedStatement[] = [];
-  function configure({ sqlite, notifier }: FakeServices) {
+  function configureFakes({ sqlite, notifier }: FakeServices) {
     notifier.permissionStatus = 'requestable';
     sqlite.afterStatement = (executed) => statements.push(executed);
   }
-  const { database } = await renderApp({ ...HOUSEHOLD, configure });
+  const { database } = await renderApp({ ...HOUSEHOLD, configure: configureFakes });
   await interact();
 
   const entriesStatements = statements.filter(({ statement }) => /\bentries\b/.test(statement));
